@@ -1,0 +1,22 @@
+const MEGABYTE = 1024 * 1024;
+
+export const MAX_SHORT_TEXT_LENGTH = 200;
+export const MAX_STORAGE_LOCATION_LENGTH = 100;
+export const MAX_NOTES_LENGTH = 5000;
+export const MAX_MONEY_CENTS = 9_999_999_999;
+export const MIN_YEAR = 1800;
+export const MAX_QUANTITY = 999;
+
+export const MAX_PHOTO_BYTES = 15 * MEGABYTE;
+export const MAX_PHOTO_PIXELS = 100_000_000;
+export const MAX_PERSONAL_PHOTO_COUNT = 12;
+export const THUMBNAIL_EDGE_PIXELS = 400;
+
+export const MAX_IMPORT_BYTES = 10 * MEGABYTE;
+export const MAX_IMPORT_ROW_COUNT = 20_000;
+
+export const MAX_CATALOG_EDITS_PER_HOUR = 600;
+export const MAX_UPLOADS_PER_HOUR = 600;
+export const MAX_IMPORTED_DOLLS_PER_DAY = 25_000;
+
+export const REMOVED_ITEM_RETENTION_DAYS = 30;

@@ -1,0 +1,33 @@
+export const DEFAULT_CURRENCY_CODE = 'USD';
+
+/** Currencies offered in Settings, by ISO 4217 code. A profile may hold any other ISO code. */
+export const CURRENCY_NAMES: Readonly<Record<string, string>> = {
+  USD: 'US dollar',
+  EUR: 'Euro',
+  GBP: 'British pound',
+  CAD: 'Canadian dollar',
+  AUD: 'Australian dollar',
+  NZD: 'New Zealand dollar',
+  JPY: 'Japanese yen',
+  CHF: 'Swiss franc',
+  SEK: 'Swedish krona',
+  NOK: 'Norwegian krone',
+  DKK: 'Danish krone',
+  PLN: 'Polish złoty',
+  CZK: 'Czech koruna',
+  HUF: 'Hungarian forint',
+  BRL: 'Brazilian real',
+  MXN: 'Mexican peso',
+  ARS: 'Argentine peso',
+  CNY: 'Chinese yuan',
+  HKD: 'Hong Kong dollar',
+  TWD: 'New Taiwan dollar',
+  KRW: 'South Korean won',
+  SGD: 'Singapore dollar',
+  INR: 'Indian rupee',
+  PHP: 'Philippine peso',
+  THB: 'Thai baht',
+  TRY: 'Turkish lira',
+  UAH: 'Ukrainian hryvnia',
+  ZAR: 'South African rand',
+};
