@@ -1,0 +1,6 @@
+import { createDateFormatter, createMoneyFormatter, type ValueFormatters } from '@vitrine/domain';
+
+export const testFormatters: ValueFormatters = {
+  formatMoney: createMoneyFormatter('en-US', 'USD'),
+  formatDate: createDateFormatter('en-US'),
+};
