@@ -1,3 +1,6 @@
+export * from './account/accountWording';
+export * from './account/packWording';
+export * from './account/syncLabel';
 export * from './account/product';
 export * from './account/profile';
 export * from './callableError';

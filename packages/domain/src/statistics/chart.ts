@@ -1,0 +1,56 @@
+import type { Filter } from '../query/filter';
+import { formatCount } from '../values/text';
+
+export interface ChartBar {
+  label: string;
+  /** Fits under a narrow column. */
+  shortLabel: string;
+  /** Dolls or cents, by the chart's `unit`. */
+  value: number;
+  /** Selects the dolls behind this bar. */
+  filter: Filter;
+}
+
+/** A link to the dolls that a figure leaves out because a field is empty. */
+export interface MissingValueLink {
+  /** As in "3 dolls without a year". */
+  label: string;
+  filter: Filter;
+}
+
+export interface Chart {
+  title: string;
+  caption: string;
+  unit: 'dolls' | 'cents';
+  bars: ChartBar[];
+  /** The value of the longest bar. */
+  maxValue: number;
+  missingValues: MissingValueLink | null;
+}
+
+export function createMissingValueLink(
+  field: Filter['field'],
+  dollCount: number,
+  fieldDescription: string,
+): MissingValueLink | null {
+  if (dollCount === 0) return null;
+  return {
+    label: `${formatCount(dollCount, 'doll')} without ${fieldDescription}`,
+    filter: { field, op: 'empty' },
+  };
+}
+
+/** Returns the figure beside a bar, and the bar's accessible name. */
+export function formatChartBar(
+  { unit }: Chart,
+  { label, value }: ChartBar,
+  formatMoney: (cents: number) => string,
+): { valueText: string; description: string } {
+  if (unit === 'cents') {
+    return { valueText: formatMoney(value), description: `${label}: ${formatMoney(value)}` };
+  }
+  return {
+    valueText: value.toLocaleString('en-US'),
+    description: `${label}: ${formatCount(value, 'doll')}`,
+  };
+}
