@@ -22,6 +22,8 @@ export const radii = {
 export const sizes = {
   touchTarget: 44,
   pageGutter: 20,
+  contentMaxWidth: 680,
+  sheetMaxWidth: 560,
   headerButton: 44,
   chip: 36,
   chipHitSlop: 4,

@@ -59,6 +59,12 @@ export const typography = {
     lineHeight: 22,
     letterSpacing: 0,
   },
+  bodyMedium: {
+    fontFamily: 'Inter_500Medium',
+    fontSize: 15,
+    lineHeight: 22,
+    letterSpacing: 0,
+  },
   bodyStrong: {
     fontFamily: 'Inter_600SemiBold',
     fontSize: 15,
@@ -79,6 +85,12 @@ export const typography = {
   },
   caption: {
     fontFamily: 'Inter_500Medium',
+    fontSize: 11,
+    lineHeight: 14,
+    letterSpacing: 0,
+  },
+  captionStrong: {
+    fontFamily: 'Inter_600SemiBold',
     fontSize: 11,
     lineHeight: 14,
     letterSpacing: 0,

@@ -1,0 +1,63 @@
+import { spacing } from '@vitrine/theme';
+import { StyleSheet } from 'react-native';
+import { useStyles } from '../context/ThemeContext';
+import { FormField, type FormFieldProps } from './FormField';
+import { Icon, type IconName } from './Icon';
+import { createInputStyles } from './inputStyles';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface PickerFieldProps extends FormFieldProps {
+  valueText: string | null;
+  onPress: () => void;
+  placeholder?: string;
+  icon?: IconName;
+  /** Marks a value that stands for "nothing", such as a column that is not imported. */
+  isDashed?: boolean;
+  disabled?: boolean;
+}
+
+/** A field whose value is chosen elsewhere, in a sheet or a system picker. */
+export function PickerField({
+  valueText,
+  onPress,
+  placeholder = 'Choose',
+  icon = 'chevron-down',
+  isDashed = false,
+  disabled,
+  ...fieldProps
+}: PickerFieldProps) {
+  const inputStyles = useStyles(createInputStyles);
+  const text = valueText ?? placeholder;
+  return (
+    <FormField {...fieldProps}>
+      <Touchable
+        aria-label={fieldProps.label}
+        accessibilityValue={{ text }}
+        disabled={disabled}
+        onPress={() => onPress()}
+        style={[
+          inputStyles.frame,
+          styles.frame,
+          isDashed && styles.dashed,
+          Boolean(fieldProps.error) && inputStyles.invalid,
+        ]}
+      >
+        <Text
+          color={valueText === null || isDashed ? 'textSecondary' : 'text'}
+          numberOfLines={2}
+          style={styles.value}
+        >
+          {text}
+        </Text>
+        <Icon name={icon} size={18} color="textSecondary" />
+      </Touchable>
+    </FormField>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: spacing.xxs, paddingRight: spacing.md - spacing.xxs },
+  dashed: { borderStyle: 'dashed' },
+  value: { flex: 1, paddingVertical: spacing.xs },
+});

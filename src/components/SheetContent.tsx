@@ -1,0 +1,89 @@
+import { radii, sizes, spacing, type Theme } from '@vitrine/theme';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStyles } from '../context/ThemeContext';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface SheetContentProps {
+  title: string;
+  subtitle?: string;
+  /** Stays visible below the scrolling children. */
+  footer?: ReactNode;
+  isDismissible?: boolean;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function SheetContent({
+  title,
+  subtitle,
+  footer,
+  isDismissible = true,
+  onClose,
+  children,
+}: SheetContentProps) {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const paddingBottom = Math.max(isKeyboardVisible ? 0 : insets.bottom, spacing.lg);
+  return (
+    <View role="dialog" aria-label={title} style={[styles.content, { paddingBottom }]}>
+      <View style={styles.handle} />
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="sheetTitle" numberOfLines={3}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="footnote" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <IconButton
+          icon="close"
+          label="Close"
+          variant="muted"
+          disabled={!isDismissible}
+          onPress={onClose}
+        />
+      </View>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={styles.body}
+      >
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    content: { flexShrink: 1 },
+    handle: {
+      alignSelf: 'center',
+      width: 36,
+      height: 4,
+      marginTop: spacing.sm + spacing.xxs,
+      borderRadius: radii.pill,
+      backgroundColor: colors.border,
+    },
+    header: {
+      flexDirection: 'row',
+      gap: spacing.md,
+      paddingHorizontal: sizes.pageGutter,
+      paddingVertical: spacing.sm,
+    },
+    titles: { flex: 1, justifyContent: 'center', gap: spacing.xxs },
+    scrollView: { flexGrow: 0, flexShrink: 1 },
+    body: { gap: spacing.md, paddingHorizontal: sizes.pageGutter, paddingVertical: spacing.xs },
+    footer: { gap: spacing.sm, paddingHorizontal: sizes.pageGutter, paddingTop: spacing.md },
+  });
