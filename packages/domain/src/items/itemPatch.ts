@@ -54,6 +54,11 @@ export function createRemoveEdit(item: Item, now: number): ItemEdit {
   return createItemEdit(item, { removedAt: now });
 }
 
+/** Creates the edit that puts a removed `item` back, with its personal fields, as newly added. */
+export function createRestoreEdit(item: Item, status: ItemStatus, now: number): ItemEdit {
+  return createItemEdit(item, { removedAt: null, status, addedAt: now });
+}
+
 /** Returns the edit that undoes `edit`. */
 export function invertItemEdit({ dollId, patch }: ItemEdit): ItemEdit {
   const changes = listChanges(patch).map(([name, change]) => [
@@ -94,10 +99,10 @@ export type PatchEvaluation =
 export function evaluateItemPatch(item: Item, patch: ItemPatch): PatchEvaluation {
   if (findConflictingFields(item, patch).length > 0) return { kind: 'conflict' };
 
-  const pendingChanges = listChanges(patch)
-    .filter(([name, change]) => !areValuesEqual(name, item[name], change.new))
-    .filter(([name]) => name !== 'addedAt' || item.status !== patch.status?.new);
-  if (pendingChanges.length === 0) return { kind: 'alreadyApplied' };
+  const pendingChanges = listChanges(patch).filter(
+    ([name, change]) => !areValuesEqual(name, item[name], change.new),
+  );
+  if (pendingChanges.every(([name]) => name === 'addedAt')) return { kind: 'alreadyApplied' };
   if (item.removedAt !== null && patch.removedAt === undefined) return { kind: 'conflict' };
   return { kind: 'write', values: getPatchValues(Object.fromEntries(pendingChanges)) };
 }

@@ -1,0 +1,16 @@
+export * from './client';
+export * from './clientOptions';
+export * from './firebase/firebaseConnection';
+export * from './hooks/accountHooks';
+export * from './hooks/ClientProvider';
+export * from './hooks/photoHooks';
+export * from './hooks/syncHooks';
+export * from './hooks/useItemActions';
+export * from './hooks/useNotice';
+export type { OfflinePhotoStatus } from './offlinePhotos/photoDownloader';
+export * from './requests/convertToFailure';
+export * from './requests/requestResult';
+export type { ItemActions } from './session/itemActions';
+export type { Notice } from './session/notice';
+export type { Session } from './session/session';
+export type { EditItemsOptions, EditItemsResult } from './sync/itemEditor';

@@ -1,0 +1,39 @@
+import { callableErrorDetailsSchema } from '@vitrine/domain';
+import { FirebaseError } from 'firebase/app';
+import { FunctionsError } from 'firebase/functions';
+import { ZodError } from 'zod';
+import { RequestError, type RequestFailure } from './requestResult';
+
+const OFFLINE: RequestFailure = { kind: 'offline' };
+const UNEXPLAINED_REJECTION: RequestFailure = {
+  kind: 'rejected',
+  message: 'Something went wrong. Please try again.',
+};
+const FIRESTORE_REJECTION_CODES = ['permission-denied', 'invalid-argument', 'not-found'];
+// The Functions SDK sends no token when its refresh fails, which the server calls unauthenticated.
+const FUNCTIONS_CONNECTION_CODES = ['functions/deadline-exceeded', 'functions/unauthenticated'];
+
+function convertFunctionsError(error: FunctionsError): RequestFailure {
+  const details = callableErrorDetailsSchema.safeParse(error.details).data;
+  if (details?.retryAt !== undefined) return { kind: 'rateLimited', retryAt: details.retryAt };
+  if (details?.userMessage !== undefined) return { kind: 'rejected', message: details.userMessage };
+
+  // A failed fetch has the same code as a server fault; only its HTTP status of 0 differs.
+  const hasNoResponse = error.message.endsWith('[0]');
+  if (hasNoResponse || FUNCTIONS_CONNECTION_CODES.includes(error.code)) return OFFLINE;
+  return UNEXPLAINED_REJECTION;
+}
+
+/**
+ * Classifies what a request threw. Anything but a definite refusal counts as `offline`, because a
+ * connection that breaks within a response body surfaces as a plain `TypeError` or `SyntaxError`.
+ */
+export function convertToFailure(error: unknown): RequestFailure {
+  if (error instanceof RequestError) return error.failure;
+  if (error instanceof FunctionsError) return convertFunctionsError(error);
+  if (error instanceof ZodError) return UNEXPLAINED_REJECTION;
+  if (error instanceof FirebaseError && FIRESTORE_REJECTION_CODES.includes(error.code)) {
+    return UNEXPLAINED_REJECTION;
+  }
+  return OFFLINE;
+}

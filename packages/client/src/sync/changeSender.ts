@@ -1,0 +1,75 @@
+import { isEmptyObject } from 'es-toolkit';
+import { unwrapResult } from '../requests/requestResult';
+import { getRetryDelayMs, type SendRequest } from '../requests/sendRequest';
+import type { AccountSettings } from './accountSettings';
+import { takeEditBatch } from './editBatch';
+import type { EditQueue, QueuedEdit } from './editQueue';
+import type { ItemCache } from './itemCache';
+import type { RemoteAccount } from './remoteAccount';
+
+interface Dependencies {
+  remote: RemoteAccount;
+  sendRequest: SendRequest;
+  cache: ItemCache;
+  queue: EditQueue;
+  settings: AccountSettings;
+  /** Called when the server refuses profile changes, so that the profile can be reloaded. */
+  onProfileRefused: () => void;
+  /** Aborts when the session closes. */
+  signal: AbortSignal;
+}
+
+/** Returns a function that starts sending the queued edits, in order, and the profile changes. */
+export function createChangeSender(dependencies: Dependencies): () => void {
+  const { remote, sendRequest, cache, queue, settings, onProfileRefused, signal } = dependencies;
+  const getPendingEdits = () => queue.store.getState().pendingEdits;
+  const getProfileChanges = () => settings.store.getState().unsentProfileChanges;
+  let isSending = false;
+  let failureCount = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  signal.addEventListener('abort', () => clearTimeout(retryTimer));
+
+  async function sendEditBatch(batch: QueuedEdit[]): Promise<void> {
+    const result = await sendRequest((requestSignal) => remote.applyEdits(batch, requestSignal));
+    if (result.kind === 'rejected') {
+      // A refused edit would block the queue forever, so the user decides about it.
+      for (const edit of batch) await queue.addConflict(edit);
+    } else {
+      const outcomes = unwrapResult(result);
+      for (const { kind, edit } of outcomes) {
+        if (kind === 'conflict') await queue.addConflict(edit);
+      }
+      cache.mergeWrittenItems(outcomes.map((outcome) => outcome.item));
+    }
+    // Without this save, an offline start right after the replay would show the old values.
+    if (batch.length === getPendingEdits().length) await cache.saveSnapshot();
+    await queue.removeOldestEdits(batch);
+  }
+
+  async function sendProfileChanges(): Promise<void> {
+    const changes = getProfileChanges();
+    const result = await sendRequest(() => remote.saveProfile(changes));
+    if (result.kind !== 'rejected') unwrapResult(result);
+    settings.settleProfileChanges(changes);
+    if (result.kind === 'rejected') onProfileRefused();
+  }
+
+  async function sendChanges(): Promise<void> {
+    if (isSending || signal.aborted) return;
+    isSending = true;
+    clearTimeout(retryTimer);
+    try {
+      while (getPendingEdits().length > 0 || !isEmptyObject(getProfileChanges())) {
+        if (getPendingEdits().length > 0) await sendEditBatch(takeEditBatch(getPendingEdits()));
+        else await sendProfileChanges();
+        failureCount = 0;
+      }
+    } catch {
+      if (!signal.aborted) retryTimer = setTimeout(sendChanges, getRetryDelayMs(++failureCount));
+    } finally {
+      isSending = false;
+    }
+  }
+
+  return () => void sendChanges();
+}

@@ -1,0 +1,14 @@
+import type { ItemEdit } from '@vitrine/domain';
+
+/** A transaction reads each item in its own request, and all must finish within one timeout. */
+const MAX_BATCH_SIZE = 50;
+
+/** Returns the longest prefix of `edits` that fits one transaction: at most one edit per doll. */
+export function takeEditBatch<Edit extends ItemEdit>(edits: readonly Edit[]): Edit[] {
+  const dollIds = new Set<string>();
+  for (const { dollId } of edits) {
+    if (dollIds.has(dollId) || dollIds.size === MAX_BATCH_SIZE) break;
+    dollIds.add(dollId);
+  }
+  return edits.slice(0, dollIds.size);
+}
