@@ -2,7 +2,7 @@ import { sizes, spacing } from '@vitrine/theme';
 import { useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-const MAX_NARROW_WIDTH = 350;
+export const MAX_NARROW_WIDTH = 350;
 
 /** Returns the width of a `Screen`'s content. */
 export function useScreenWidth(): number {
@@ -10,14 +10,16 @@ export function useScreenWidth(): number {
   return useWindowDimensions().width - insets.left - insets.right;
 }
 
-export function getPageGutter(screenWidth: number): number {
-  return screenWidth <= MAX_NARROW_WIDTH ? spacing.lg : sizes.pageGutter;
+/** Returns the horizontal padding of content that spans the screen. */
+export function usePageGutter(): number {
+  const screenWidth = useScreenWidth();
+  if (screenWidth <= MAX_NARROW_WIDTH) return spacing.lg;
+  return screenWidth > sizes.contentMaxWidth ? spacing.xxxl : sizes.pageGutter;
 }
 
 /** Returns the horizontal padding that centres content at a readable width. */
 export function useContentPadding(): number {
-  const screenWidth = useScreenWidth();
-  return Math.max(getPageGutter(screenWidth), (screenWidth - sizes.contentMaxWidth) / 2);
+  return Math.max(usePageGutter(), (useScreenWidth() - sizes.contentMaxWidth) / 2);
 }
 
 export function ContentColumn({ style, ...props }: ViewProps) {

@@ -1,0 +1,33 @@
+import type { Item } from '@vitrine/domain';
+import { useCallback } from 'react';
+import { usePageGutter } from '../ContentColumn';
+import { DollRow } from './DollRow';
+import type { ScrollAnchorProps } from './useScrollAnchor';
+import { LIST_BOTTOM_PADDING, VirtualList } from './VirtualList';
+
+export function ListView({
+  items,
+  ...scrollProps
+}: ScrollAnchorProps & { items: readonly Item[] }) {
+  const paddingHorizontal = usePageGutter();
+  const firstDollId = items[0]?.dollId;
+  const lastDollId = items.at(-1)?.dollId;
+  const renderRow = useCallback(
+    ({ item }: { item: Item }) => (
+      <DollRow
+        item={item}
+        isFirst={item.dollId === firstDollId}
+        isLast={item.dollId === lastDollId}
+      />
+    ),
+    [firstDollId, lastDollId],
+  );
+  return (
+    <VirtualList
+      data={items}
+      renderItem={renderRow}
+      contentContainerStyle={{ paddingHorizontal, paddingBottom: LIST_BOTTOM_PADDING }}
+      {...scrollProps}
+    />
+  );
+}
