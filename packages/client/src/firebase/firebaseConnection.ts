@@ -14,6 +14,10 @@ export interface FirebaseConnection {
 }
 
 export function createFirebaseConnection(app: FirebaseApp, auth: Auth): FirebaseConnection {
+  // Both SDKs log every failed request, Lite with its body, which holds personal details. The
+  // client handles these failures itself.
+  liteSdk.setLogLevel('error');
+  fullSdk.setLogLevel('silent');
   return {
     auth,
     firestore: liteSdk.getFirestore(app),

@@ -6,7 +6,7 @@ import { parseStoredValue, serializeStoredValue } from './storedValue';
 
 export const BASE_FILE_NAME = 'snapshot.json';
 export const DELTA_FILE_NAME = 'snapshot-delta.json';
-const MAX_DELTA_ITEM_COUNT = 200;
+export const MAX_DELTA_ITEM_COUNT = 200;
 const SERIALIZATION_CHUNK_SIZE = 500;
 
 const snapshotFileSchema = z.compile(

@@ -1,4 +1,10 @@
-import { createDefaultProfile, type CatalogDoll, type Profile } from '@vitrine/domain';
+import {
+  createDefaultProfile,
+  type CatalogDoll,
+  type Product,
+  type Profile,
+} from '@vitrine/domain';
+import { union } from 'es-toolkit';
 import type { ClientOptions } from '../clientOptions';
 import {
   DEFAULT_REQUEST_TIMEOUT_MS,
@@ -51,19 +57,17 @@ export async function openAccountSync(options: AccountSyncOptions) {
   /** A request outside the sync loop. When it gets no response, the loop checks the connection. */
   const sendRequest: SendRequest = async (operation, requestOptions) => {
     const result = await sendSyncRequest(operation, requestOptions);
-    if (result.kind === 'offline' && loop.store.getState().status === 'online') {
-      loop.store.setState({ status: 'offline' });
-      restartSync();
-    }
+    if (result.kind === 'offline') checkConnection();
     return result;
   };
 
   const sendChanges = createChangeSender({
     remote,
-    sendRequest,
+    sendRequest: sendSyncRequest,
     cache,
     queue,
     settings,
+    onFirstFailure: checkConnection,
     onProfileRefused: restartSync,
     signal: lifetime.signal,
   });
@@ -74,6 +78,13 @@ export async function openAccountSync(options: AccountSyncOptions) {
 
   function restartSync(): void {
     if (!lifetime.signal.aborted) loop.restartSync();
+  }
+
+  /** Counts as offline until the sync loop gets a response. */
+  function checkConnection(): void {
+    if (loop.store.getState().status !== 'online') return;
+    loop.store.setState({ status: 'offline' });
+    restartSync();
   }
 
   function sendChangesIfOnline(): void {
@@ -124,6 +135,9 @@ export async function openAccountSync(options: AccountSyncOptions) {
     /** Forgets the queued conflict of a doll, once the user has decided about it. */
     removeConflict: queue.removeConflict,
     setOfflineToggle: settings.setOfflineToggle,
+    /** Unlocks a pack that the server has granted before the sync delivers its entitlement. */
+    showGrantedProduct: (product: Product) =>
+      settings.setProducts(union(settings.store.getState().products, [product])),
 
     /** Shows a saved catalog edit on the user's item before the server has propagated it. */
     showSavedDoll({ id, ...catalogDoll }: CatalogDoll): void {

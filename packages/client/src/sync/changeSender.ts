@@ -1,6 +1,7 @@
 import { isEmptyObject } from 'es-toolkit';
 import { unwrapResult } from '../requests/requestResult';
 import { getRetryDelayMs, type SendRequest } from '../requests/sendRequest';
+import { MAX_DELTA_ITEM_COUNT } from '../storage/snapshotFiles';
 import type { AccountSettings } from './accountSettings';
 import { takeEditBatch } from './editBatch';
 import type { EditQueue, QueuedEdit } from './editQueue';
@@ -13,6 +14,8 @@ interface Dependencies {
   cache: ItemCache;
   queue: EditQueue;
   settings: AccountSettings;
+  /** Called at the first of consecutive failures, so that the connection can be checked once. */
+  onFirstFailure: () => void;
   /** Called when the server refuses profile changes, so that the profile can be reloaded. */
   onProfileRefused: () => void;
   /** Aborts when the session closes. */
@@ -21,7 +24,7 @@ interface Dependencies {
 
 /** Returns a function that starts sending the queued edits, in order, and the profile changes. */
 export function createChangeSender(dependencies: Dependencies): () => void {
-  const { remote, sendRequest, cache, queue, settings, onProfileRefused, signal } = dependencies;
+  const { remote, sendRequest, cache, queue, settings, signal } = dependencies;
   const getPendingEdits = () => queue.store.getState().pendingEdits;
   const getProfileChanges = () => settings.store.getState().unsentProfileChanges;
   let isSending = false;
@@ -41,8 +44,9 @@ export function createChangeSender(dependencies: Dependencies): () => void {
       }
       cache.mergeWrittenItems(outcomes.map((outcome) => outcome.item));
     }
-    // Without this save, an offline start right after the replay would show the old values.
-    if (batch.length === getPendingEdits().length) await cache.saveSnapshot();
+    // Without this save, an offline start after a crash would show the old values. A long replay
+    // saves near its end only, because each of its saves would rewrite the whole snapshot.
+    if (getPendingEdits().length <= MAX_DELTA_ITEM_COUNT) await cache.saveSnapshot();
     await queue.removeOldestEdits(batch);
   }
 
@@ -51,7 +55,7 @@ export function createChangeSender(dependencies: Dependencies): () => void {
     const result = await sendRequest(() => remote.saveProfile(changes));
     if (result.kind !== 'rejected') unwrapResult(result);
     settings.settleProfileChanges(changes);
-    if (result.kind === 'rejected') onProfileRefused();
+    if (result.kind === 'rejected') dependencies.onProfileRefused();
   }
 
   async function sendChanges(): Promise<void> {
@@ -65,7 +69,9 @@ export function createChangeSender(dependencies: Dependencies): () => void {
         failureCount = 0;
       }
     } catch {
-      if (!signal.aborted) retryTimer = setTimeout(sendChanges, getRetryDelayMs(++failureCount));
+      if (signal.aborted) return;
+      retryTimer = setTimeout(sendChanges, getRetryDelayMs(++failureCount));
+      if (failureCount === 1) dependencies.onFirstFailure();
     } finally {
       isSending = false;
     }

@@ -1,0 +1,98 @@
+import { buildItem } from '../../../../test/helpers/builders';
+import { PAGE_SIZE } from '../../../../test/helpers/simulation/memoryLink';
+import { createMemoryServer } from '../../../../test/helpers/simulation/memoryServer';
+import {
+  advanceUntilSettled,
+  createSimulatedDevice,
+  startSyncedDevice,
+  USER_ID,
+} from '../../../../test/helpers/simulation/simulatedDevice';
+import { BASE_FILE_NAME } from '../storage/snapshotFiles';
+
+const ITEM_COUNT = PAGE_SIZE * 4;
+const createServer = () =>
+  createMemoryServer(Array.from({ length: ITEM_COUNT }, () => buildItem()));
+const countItems = (device) => device.sync.itemStore.getState().owned.length;
+
+beforeEach(() => jest.useFakeTimers());
+
+test('a start reads only the items that changed since the last run', async () => {
+  const server = createServer();
+  const device = await startSyncedDevice(server);
+  await device.sync.close();
+  server.writeItem(buildItem());
+  device.link.readItemCount = 0;
+
+  await device.startApp();
+  await advanceUntilSettled();
+
+  expect(device.link.readItemCount).toBe(1);
+});
+
+test('a write that commits after its timestamp is not missed', async () => {
+  const server = createServer();
+  server.writeItem(buildItem());
+  const device = createSimulatedDevice(server);
+  await device.startApp();
+  await jest.advanceTimersByTimeAsync(1000);
+  await device.sync.close();
+  server.writeItem(buildItem({ dollId: 'late' }), Date.now() - 2000);
+
+  await device.startApp();
+  await advanceUntilSettled();
+
+  expect(device.getItem('late')).toBeDefined();
+});
+
+test('a first sync that breaks among items with one timestamp loads all of them later', async () => {
+  const device = createSimulatedDevice(createServer());
+  device.link.maxReadItemCount = PAGE_SIZE;
+  await device.startApp();
+  await advanceUntilSettled();
+
+  device.link.maxReadItemCount = Infinity;
+  await advanceUntilSettled();
+
+  expect(countItems(device)).toBe(ITEM_COUNT);
+});
+
+test('a partial first sync is not stored as the collection', async () => {
+  const device = createSimulatedDevice(createServer());
+  device.link.maxReadItemCount = PAGE_SIZE;
+  await device.startApp();
+  await advanceUntilSettled();
+
+  await device.startApp();
+
+  expect(device.sync.hasCompleteSnapshot()).toBe(false);
+});
+
+test('a start without a connection has the whole collection', async () => {
+  const device = await startSyncedDevice(createServer());
+  device.link.setMode('reset');
+
+  await device.startApp();
+
+  expect(countItems(device)).toBe(ITEM_COUNT);
+});
+
+test('a damaged snapshot is rebuilt from the server', async () => {
+  const device = await startSyncedDevice(createServer());
+  await device.userFileStore.writeText(USER_ID, BASE_FILE_NAME, '{"formatVersion":1,"val');
+
+  await device.startApp();
+  await advanceUntilSettled();
+
+  expect(countItems(device)).toBe(ITEM_COUNT);
+});
+
+test('a change to one item keeps the identity of the other items', async () => {
+  const server = createMemoryServer([buildItem({ dollId: 'a' }), buildItem({ dollId: 'b' })]);
+  const device = await startSyncedDevice(server);
+  const unchangedItem = device.getItem('b');
+
+  await device.editItem('a', { quantity: 2 });
+  await advanceUntilSettled();
+
+  expect(device.getItem('b')).toBe(unchangedItem);
+});
