@@ -21,6 +21,8 @@ export interface MissingValueLink {
 export interface Chart {
   title: string;
   caption: string;
+  /** Shown in place of a chart without bars. */
+  emptyMessage: string;
   unit: 'dolls' | 'cents';
   bars: ChartBar[];
   /** The value of the longest bar. */
@@ -40,17 +42,21 @@ export function createMissingValueLink(
   };
 }
 
+export function formatChartValue(
+  { unit }: Chart,
+  value: number,
+  formatMoney: (cents: number) => string,
+): string {
+  return unit === 'cents' ? formatMoney(value) : value.toLocaleString('en-US');
+}
+
 /** Returns the figure beside a bar, and the bar's accessible name. */
 export function formatChartBar(
-  { unit }: Chart,
+  chart: Chart,
   { label, value }: ChartBar,
   formatMoney: (cents: number) => string,
 ): { valueText: string; description: string } {
-  if (unit === 'cents') {
-    return { valueText: formatMoney(value), description: `${label}: ${formatMoney(value)}` };
-  }
-  return {
-    valueText: value.toLocaleString('en-US'),
-    description: `${label}: ${formatCount(value, 'doll')}`,
-  };
+  const valueText = formatChartValue(chart, value, formatMoney);
+  const amount = chart.unit === 'cents' ? valueText : formatCount(value, 'doll');
+  return { valueText, description: `${label}: ${amount}` };
 }

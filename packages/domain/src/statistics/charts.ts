@@ -34,6 +34,7 @@ function createCountChart(
   return {
     title: text.title,
     caption: text.caption,
+    emptyMessage: `Give your dolls ${text.fieldDescription} to see this chart.`,
     unit: 'dolls',
     bars,
     maxValue: getMaxValue(bars),
@@ -117,6 +118,7 @@ export function createSpendingChart(items: readonly Item[]): Chart {
   return {
     title: 'Spending by year',
     caption: 'Paid',
+    emptyMessage: 'Give your dolls a purchase price and date to see this chart.',
     unit: 'cents',
     bars,
     maxValue: getMaxValue(bars),
