@@ -1,0 +1,16 @@
+import type { CatalogDoll } from '@vitrine/domain';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { createDollDocument, createRevisionDocument } from '../shared/documents';
+import { getDollReference, getRevisionsCollection } from '../shared/references';
+
+/** Writes a catalog doll and its first revision. The transaction fails if the doll exists. */
+export function writeNewDoll(
+  firestore: Firestore,
+  transaction: Transaction,
+  doll: CatalogDoll,
+  userId: string,
+): void {
+  const revision = createRevisionDocument(null, doll, userId);
+  transaction.create(getDollReference(firestore, doll.id), createDollDocument(doll, userId));
+  transaction.create(getRevisionsCollection(firestore, doll.id).doc(revision.id), revision);
+}
