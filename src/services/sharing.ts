@@ -3,11 +3,18 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
-import { prepareSharedFile } from './temporaryFiles';
+import { deleteIfExists, getTemporaryDirectory } from './temporaryFiles';
 import type { Sharing } from './types';
 
 /** In points. iOS takes margins from this option, and Android from the document's `@page` rule. */
 const PDF_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
+
+/** The file stays after the share sheet closes, because on Android the receiver reads it later. */
+function prepareSharedFile(fileName: string): File {
+  const file = new File(getTemporaryDirectory('Shared'), fileName);
+  deleteIfExists(file);
+  return file;
+}
 
 export const sharing: Sharing = {
   async shareView(view, message) {

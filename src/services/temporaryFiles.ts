@@ -1,34 +1,24 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, Paths, type File } from 'expo-file-system';
 import { Image } from 'expo-image';
 
-const SHARED_DIRECTORY_NAME = 'Shared';
-/** The other names are the cache directories that the Expo modules write their results to. */
-const DIRECTORY_NAMES = [
-  SHARED_DIRECTORY_NAME,
-  'DocumentPicker',
-  'ImageManipulator',
-  'ImagePicker',
-  'Print',
-];
+const APP_DIRECTORY_NAMES = ['Downloads', 'Shared'] as const;
+/** The cache directories to which Expo's modules write their results. */
+const MODULE_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
 
 export function deleteIfExists(entry: Directory | File): void {
   if (entry.exists) entry.delete();
 }
 
-/**
- * Returns the location for a file to share. The file stays after the share sheet closes, because
- * on Android the receiving app reads it later.
- */
-export function prepareSharedFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
+export function getTemporaryDirectory(name: (typeof APP_DIRECTORY_NAMES)[number]): Directory {
+  const directory = new Directory(Paths.cache, name);
   directory.create({ idempotent: true });
-  const file = new File(directory, fileName);
-  deleteIfExists(file);
-  return file;
+  return directory;
 }
 
 /** Deletes exports, picked files and cached photos, none of which is keyed by account. */
 export async function clearTemporaryFiles(): Promise<void> {
-  for (const name of DIRECTORY_NAMES) deleteIfExists(new Directory(Paths.cache, name));
+  for (const name of [...APP_DIRECTORY_NAMES, ...MODULE_DIRECTORY_NAMES]) {
+    deleteIfExists(new Directory(Paths.cache, name));
+  }
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }

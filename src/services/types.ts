@@ -1,10 +1,8 @@
-import type { Billing, Client } from '@vitrine/client';
+import type { Billing, Client, Unsubscribe } from '@vitrine/client';
 import type { ImageContentType } from '@vitrine/domain';
 import type { Theme } from '@vitrine/theme';
 import type { ComponentType } from 'react';
 import type { View } from 'react-native';
-
-export type Unsubscribe = () => void;
 
 export interface IdTokenSource {
   /** Resolves to a Google ID token, or to null when the user cancels. Rejects on failure. */
@@ -29,6 +27,11 @@ export type PickPhotoResult =
 export interface PhotoPicker {
   /** Formats other than JPEG and PNG, such as HEIC, are converted to JPEG. Never rejects. */
   pickPhoto(source: PhotoSource): Promise<PickPhotoResult>;
+}
+
+export interface PhotoEncoder {
+  /** Resolves to a JPEG `data:` URL whose longer edge is `maxEdgePixels`. Rejects on failure. */
+  encodeDataUrl(uri: string, maxEdgePixels: number): Promise<string>;
 }
 
 export interface PickedDocument {
@@ -106,6 +109,7 @@ export interface Services {
   idTokenSource: IdTokenSource;
   billing: Billing;
   photoPicker: PhotoPicker;
+  photoEncoder: PhotoEncoder;
   documentPicker: DocumentPicker;
   sharing: Sharing;
   accelerometer: Accelerometer;

@@ -44,3 +44,4 @@ export type { ColumnMapping } from './import/useColumnMapping';
 export * from './import/useImportFlow';
 export * from './import/useImportResult';
 export * from './import/usePagedList';
+export * from './report/useInsuranceReport';

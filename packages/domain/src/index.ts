@@ -49,3 +49,5 @@ export * from './statistics/totals';
 export * from './browsing/listWording';
 export * from './browsing/randomPick';
 export * from './browsing/shareText';
+export * from './report/insuranceReport';
+export * from './report/renderReportHtml';

@@ -1,0 +1,57 @@
+// The dev entry of the browser preview: it hands in a stand-in for each native capability.
+import { createClient } from '@vitrine/client';
+import { noop } from 'es-toolkit';
+import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
+import appConfig from '../../app.json';
+import { createDeviceOptions } from '../../src/services/deviceOptions';
+import { orientationMonitor } from '../../src/services/orientationMonitor';
+import { createFakeAccelerometer } from '../../test/helpers/fakes/fakeAccelerometer';
+import { ID_TOKEN_PARAMETER } from '../testLogins';
+import { BrowserDatePicker } from './browser/BrowserDatePicker';
+import { createFileStores } from './browser/fileStores';
+import { documentPicker, photoPicker } from './browser/pickers';
+import { sharing } from './browser/sharing';
+import { createDevBackend } from './createDevBackend';
+import { registerDevApp } from './registerDevApp';
+
+const { firebase, mediaStore, ...backend } = createDevBackend(location.host, (app) =>
+  initializeAuth(app, { persistence: browserLocalPersistence }),
+);
+const { disk, ...fileStores } = createFileStores();
+const client = createClient({ ...createDeviceOptions(), ...fileStores, firebase, mediaStore });
+const accelerometer = createFakeAccelerometer();
+
+window.vitrinePreview = {
+  shake: accelerometer.shake,
+  billing: backend.billing,
+  disk,
+  crash: () =>
+    client.authStore.setState({ kind: 'failed', error: new Error('Simulated crash') }, true),
+};
+
+const idToken = new URLSearchParams(location.search).get(ID_TOKEN_PARAMETER);
+if (idToken !== null) {
+  history.replaceState(null, '', location.pathname);
+  void client.signInWithGoogleIdToken(idToken);
+}
+
+registerDevApp({
+  ...backend,
+  client,
+  appVersion: appConfig.expo.version,
+  accelerometer,
+  DatePicker: BrowserDatePicker,
+  documentPicker,
+  haptics: { playFeedback: noop },
+  orientationMonitor,
+  photoPicker,
+  sharing,
+  systemSettings: { openAppSettings: async () => alert('A phone opens its Settings app here.') },
+  systemUi: {
+    applyTheme({ isDark, colors }) {
+      document.body.style.backgroundColor = colors.background;
+      document.body.style.colorScheme = isDark ? 'dark' : 'light';
+    },
+    hideSplashScreen: noop,
+  },
+});
