@@ -45,3 +45,4 @@ export * from './import/useImportFlow';
 export * from './import/useImportResult';
 export * from './import/usePagedList';
 export * from './report/useInsuranceReport';
+export * from './environment';

@@ -1,0 +1,24 @@
+import { useHasPack } from '@vitrine/client';
+import { useState } from 'react';
+import { ListRow } from '../../components/ListRow';
+import { usePackGate } from '../../hooks/usePackGate';
+import { InsuranceReportSheet } from './InsuranceReportSheet';
+import { UnlockBadge } from './UnlockBadge';
+
+export function InsuranceReportRow() {
+  const hasPack = useHasPack('export');
+  const runWithPack = usePackGate();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="document-text-outline"
+        title="Insurance report"
+        subtitle="A PDF with photos and values"
+        trailing={hasPack ? undefined : <UnlockBadge />}
+        onPress={() => runWithPack('export', () => setIsSheetOpen(true))}
+      />
+      {isSheetOpen && <InsuranceReportSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
