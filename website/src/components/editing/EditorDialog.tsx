@@ -1,0 +1,91 @@
+import { useConnection, type ConflictPrompt } from '@vitrine/client';
+import { cloudOfflineOutline } from 'ionicons/icons';
+import { useState, type ReactNode } from 'react';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { Dialog } from '../Dialog';
+import { DiscardDialog, UnsavedChangesGuard } from '../UnsavedChangesGuard';
+import { ConflictDialog } from './ConflictDialog';
+import styles from './EditorDialog.module.css';
+
+interface Editor {
+  save: () => void;
+  isSaving: boolean;
+  canSave: boolean;
+  errorMessage: string | null;
+  hasUnsavedChanges: boolean;
+  conflict: ConflictPrompt | null;
+  dismissConflict: () => void;
+}
+
+interface EditorDialogProps {
+  editor: Editor;
+  title: string;
+  saveLabel: string;
+  size?: 'medium' | 'large';
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The frame of a form: saving, its failure, the conflict prompt and the unsaved-changes guard. */
+export function EditorDialog(props: EditorDialogProps) {
+  const { editor, title, saveLabel, size, onClose, children } = props;
+  const { isOffline } = useConnection();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const requestClose = editor.hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose;
+
+  return (
+    <>
+      <Dialog
+        title={title}
+        size={size}
+        onClose={requestClose}
+        onSubmit={() => editor.save()}
+        footer={
+          <>
+            <Button variant="secondary" size="large" onClick={requestClose}>
+              Cancel
+            </Button>
+            <Button
+              type="submit"
+              size="large"
+              isLoading={editor.isSaving}
+              disabled={!editor.canSave && !editor.isSaving}
+            >
+              {saveLabel}
+            </Button>
+          </>
+        }
+      >
+        {(isOffline || editor.errorMessage) && (
+          <div className={styles.problem}>
+            {isOffline ? (
+              <Banner tone="danger" icon={cloudOfflineOutline} title="You're offline">
+                Keep this open, and save when you reconnect.
+              </Banner>
+            ) : (
+              <Banner tone="danger">{editor.errorMessage}</Banner>
+            )}
+          </div>
+        )}
+        {children}
+      </Dialog>
+      {editor.conflict && (
+        <ConflictDialog conflict={editor.conflict} onClose={editor.dismissConflict} />
+      )}
+      {editor.hasUnsavedChanges && <UnsavedChangesGuard onDiscard={onClose} />}
+      {isConfirmingDiscard && (
+        <DiscardDialog onDiscard={onClose} onKeepEditing={() => setIsConfirmingDiscard(false)} />
+      )}
+    </>
+  );
+}
+
+/** Two columns of fields. A `FullWidthField` spans both. */
+export function FieldGrid({ children }: { children: ReactNode }) {
+  return <div className={styles.fields}>{children}</div>;
+}
+
+export function FullWidthField({ children }: { children: ReactNode }) {
+  return <div className={styles.fullWidth}>{children}</div>;
+}
