@@ -9,11 +9,10 @@ import { resumeAccountDeletions } from './account/resumeAccountDeletions';
 import { createDoll } from './catalog/createDoll';
 import { propagateDoll } from './catalog/propagateDoll';
 import { updateDoll } from './catalog/updateDoll';
+import { deleteExpiredData } from './deleteExpiredData';
 import { importDolls } from './import/importDolls';
 import { matchImportedDolls } from './import/matchImportedDolls';
 import { undoImport } from './import/undoImport';
-import { purgeRemovedItems } from './items/purgeRemovedItems';
-import { cleanUpUploads } from './media/cleanUpUploads';
 import { handleMediaRequest } from './media/handleMediaRequest';
 import type { ObjectStore } from './media/objectStore';
 import type { StoreVerifiers } from './purchases/storeVerifier';
@@ -86,10 +85,8 @@ export function createFunctions(dependencies: FunctionDependencies) {
       resumeAccountDeletions(getBackend()),
     ),
 
-    deleteExpiredData: onSchedule({ ...deletionOptions, schedule: 'every 6 hours' }, async () => {
-      const now = Date.now();
-      await purgeRemovedItems(firestore, now);
-      await cleanUpUploads(firestore, getObjectStore(), now);
-    }),
+    deleteExpiredData: onSchedule({ ...deletionOptions, schedule: 'every 6 hours' }, () =>
+      deleteExpiredData(getBackend(), Date.now()),
+    ),
   };
 }

@@ -14,6 +14,7 @@ export const THUMBNAIL_EDGE_PIXELS = 400;
 
 export const MAX_IMPORT_BYTES = 10 * MEGABYTE;
 export const MAX_IMPORT_ROW_COUNT = 20_000;
+export const MAX_IMPORT_COLUMN_COUNT = 200;
 
 export const MAX_CATALOG_EDITS_PER_HOUR = 600;
 export const MAX_UPLOADS_PER_HOUR = 600;

@@ -1,0 +1,50 @@
+import { CATALOG_FIELD_NAMES, type CatalogDoll, type DollLookup } from '@vitrine/domain';
+import { chunk, uniq } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
+import { parseDollDocument } from '../shared/documents';
+import { getDollReference } from '../shared/references';
+
+const MAX_IN_FILTER_VALUE_COUNT = 30;
+/** Leaves out `searchPrefixes`, the largest part of a document. */
+export const DOLL_FIELD_MASK = [...CATALOG_FIELD_NAMES, 'version', 'matchKey'];
+
+async function readDollsById(firestore: Firestore, dollIds: string[]) {
+  const references = uniq(dollIds).map((dollId) => getDollReference(firestore, dollId));
+  const snapshots =
+    references.length > 0
+      ? await firestore.getAll(...references, { fieldMask: DOLL_FIELD_MASK })
+      : [];
+  return new Map(
+    snapshots.filter(({ exists }) => exists).map((doll) => [doll.id, parseDollDocument(doll)]),
+  );
+}
+
+async function readDollsByMatchKey(firestore: Firestore, matchKeys: string[]) {
+  const catalog = firestore.collection('catalog').select(...DOLL_FIELD_MASK);
+  const pages = await Promise.all(
+    chunk(uniq(matchKeys), MAX_IN_FILTER_VALUE_COUNT).map((keys) =>
+      catalog.where('matchKey', 'in', keys).get(),
+    ),
+  );
+  // Results are ordered by ID, so every import picks the same one of several dolls with a key.
+  const snapshots = pages.flatMap((page) => page.docs);
+  return new Map(snapshots.map((doll) => [String(doll.get('matchKey')), parseDollDocument(doll)]));
+}
+
+/** Returns the catalog doll of each lookup: by its ID if that exists, else by its match key. */
+export async function findCatalogDolls(
+  firestore: Firestore,
+  lookups: DollLookup[],
+): Promise<(CatalogDoll | null)[]> {
+  const dollsById = await readDollsById(
+    firestore,
+    lookups.flatMap(({ dollId }) => dollId ?? []),
+  );
+  const dollsByMatchKey = await readDollsByMatchKey(
+    firestore,
+    lookups.filter(({ dollId }) => !dollsById.has(dollId ?? '')).map(({ matchKey }) => matchKey),
+  );
+  return lookups.map(
+    ({ dollId, matchKey }) => dollsById.get(dollId ?? '') ?? dollsByMatchKey.get(matchKey) ?? null,
+  );
+}

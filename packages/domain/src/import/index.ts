@@ -1,0 +1,15 @@
+export { readSpreadsheet, type ImportFile } from './file/readSpreadsheet';
+export * from './importCallables';
+export * from './importedDoll';
+export * from './importWording';
+export * from './mapping/importSettings';
+export { createImportTable, type ImportColumn, type ImportTable } from './mapping/importTable';
+export * from './mapping/importTargets';
+export * from './plan/accountIndex';
+export * from './plan/describeImportPlan';
+export * from './plan/describePlannedDoll';
+export * from './plan/importPlan';
+export * from './previewImport';
+export type { DateOrder } from './rows/cellDates';
+export { finishDraft } from './rows/dollDraft';
+export * from './rows/parseDolls';
