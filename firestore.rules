@@ -75,11 +75,13 @@ service cloud.firestore {
           return value == null || (value is int && value >= 0 && value <= 9999999999);
         }
 
-        // timestamp.date() fails for a day that the month does not have.
+        // timestamp.date() fails for a day that the month does not have, and also for year 0,
+        // which the schema accepts. Leap years repeat every 400 years.
         function isOptionalCalendarDate(value) {
           return value == null || (
             value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}')
-            && timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])) is timestamp
+            && timestamp.date(2000 + int(value[0:4]) % 400, int(value[5:7]), int(value[8:10]))
+              is timestamp
           );
         }
 

@@ -7,6 +7,17 @@ import type { ObjectStore } from '../media/objectStore';
 import { readPages } from '../shared/readPages';
 import { getDeletedUserReference, getUserReference } from '../shared/references';
 
+/** Deletes the profile with its items, entitlements and rate counters. */
+async function deleteUserDocuments(firestore: Firestore, userId: string) {
+  // The default writer starts at 500 deletions a second, which the user would wait for.
+  const writer = firestore.bulkWriter({ throttling: false });
+  try {
+    await firestore.recursiveDelete(getUserReference(firestore, userId), writer);
+  } finally {
+    await writer.close();
+  }
+}
+
 /** Sets `fieldName` to null in each document of `query` where it equals `userId`. */
 async function anonymizeDocuments(query: Query, fieldName: string, userId: string) {
   for await (const page of readPages(query.where(fieldName, '==', userId).select())) {
@@ -54,11 +65,7 @@ export async function deleteAccount(
   const marker = getDeletedUserReference(firestore, userId);
   await marker.set({ accountToken: createAccountToken(userId), completedAt: null });
 
-  // The profile with its items, entitlements and rate counters.
-  await firestore.recursiveDelete(
-    getUserReference(firestore, userId),
-    firestore.bulkWriter({ throttling: false }),
-  );
+  await deleteUserDocuments(firestore, userId);
   await anonymizeDocuments(firestore.collectionGroup('revisions'), 'userId', userId);
   await anonymizeDocuments(firestore.collection('catalog'), 'createdBy', userId);
   await anonymizeDocuments(firestore.collection('purchases'), 'userId', userId);

@@ -6,6 +6,7 @@ export const ORIGINAL_JPEG_OPTIONS = { quality: 92, optimiseCoding: false };
 export const THUMBNAIL_JPEG_OPTIONS = { quality: 80 };
 
 const UNSUPPORTED_FORMAT_MESSAGE = 'This file is not a JPEG or PNG photo. Choose another one.';
+const EMPTY_FILE_MESSAGE = 'This file is empty. Choose another photo.';
 const DAMAGED_FILE_MESSAGE = 'This photo is damaged or incomplete. Choose another one.';
 const TOO_MANY_PIXELS_MESSAGE = `This photo has more than ${MAX_PHOTO_PIXELS / 1e6} megapixels. Choose a smaller one.`;
 
@@ -28,6 +29,7 @@ function createPhotoError(cause: unknown, userMessage: string) {
  * Throws `invalid-argument` with the cause when `bytes` is not an acceptable photo.
  */
 export async function processPhoto(bytes: Uint8Array): Promise<Record<ImageVariant, StoredFile>> {
+  if (bytes.length === 0) throw createPhotoError('The body is empty.', EMPTY_FILE_MESSAGE);
   const sharp = await loadSharp();
   const { format, width, height } = await sharp(bytes, { limitInputPixels: false })
     .metadata()

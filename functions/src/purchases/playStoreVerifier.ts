@@ -21,7 +21,7 @@ const productPurchaseSchema = z.object({
   purchaseState: z.enum(PURCHASE_STATES),
   acknowledgementState: z.int(),
   purchaseTimeMillis: z.coerce.number(),
-  /** Absent for a purchase made with a promo code. */
+  productId: z.string().optional(),
   orderId: z.string().optional(),
   obfuscatedExternalAccountId: z.string().optional(),
 });
@@ -57,13 +57,15 @@ export function createPlayStoreVerifier(options: PlayStoreOptions): StoreVerifie
 
   return async ({ product, token }) => {
     if (!PURCHASE_TOKEN_PATTERN.test(token)) return { kind: 'invalid' };
+    const productId = STORE_PRODUCT_IDS[product];
     // Google refuses a token of another package or product than the URL names.
-    const purchaseUrl = `${productsUrl}/${STORE_PRODUCT_IDS[product]}/tokens/${token}`;
+    const purchaseUrl = `${productsUrl}/${productId}/tokens/${token}`;
     const { ok, status, text } = await sendRequest(purchaseUrl, { method: 'GET' });
     if (isTokenError(status, text)) return { kind: 'invalid' };
     if (!ok) throw new Error(`purchases.products.get returned status ${status}: ${text}`);
 
     const purchase = productPurchaseSchema.parse(JSON.parse(text));
+    if ((purchase.productId ?? productId) !== productId) return { kind: 'invalid' };
     if (purchase.purchaseState === PURCHASE_STATES.pending) return { kind: 'pending' };
     if (purchase.purchaseState === PURCHASE_STATES.cancelled) return { kind: 'refunded' };
     return {

@@ -1,6 +1,6 @@
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-const PAGE_SIZE = 250;
+export const PAGE_SIZE = 250;
 
 /** Yields the results of `query` in pages, so that memory use is independent of their number. */
 export async function* readPages(query: Query): AsyncGenerator<QueryDocumentSnapshot[]> {
