@@ -28,6 +28,7 @@ export function createMemoryServer(initialItems: Item[], products: Product[] = [
 
   function applyEdit(edit: ItemEdit): EditOutcome {
     const item = itemsById.get(edit.dollId);
+    if (item === undefined) throw new Error(`No item has dollId ${edit.dollId}`);
     const evaluation = evaluateItemPatch(item, edit.patch);
     if (evaluation.kind === 'conflict') return { kind: 'conflict', edit, item };
     if (evaluation.kind === 'alreadyApplied') return { kind: 'saved', edit, item };

@@ -16,7 +16,7 @@ export interface FirebaseConnection {
 export function createFirebaseConnection(app: FirebaseApp, auth: Auth): FirebaseConnection {
   // Both SDKs log every failed request, Lite with its body, which holds personal details. The
   // client handles these failures itself.
-  liteSdk.setLogLevel('error');
+  liteSdk.setLogLevel('silent');
   fullSdk.setLogLevel('silent');
   return {
     auth,
