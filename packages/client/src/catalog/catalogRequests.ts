@@ -38,6 +38,7 @@ export const CATALOG_QUERY_KEY = 'catalog';
 export type PageCursor = DocumentSnapshot | null;
 
 export interface DollPage {
+  terms: string[];
   dolls: CatalogDoll[];
   /** Null on the last page. */
   nextCursor: PageCursor;
@@ -68,7 +69,7 @@ export function searchCatalog(
     const start = cursor === null ? [] : [startAfter(cursor)];
     const pageQuery = query(createSearchQuery(session, terms), ...start, limit(CATALOG_PAGE_SIZE));
     const { docs } = await getDocs(pageQuery);
-    return { dolls: docs.map(parseDoll), nextCursor: docs[CATALOG_PAGE_SIZE - 1] ?? null };
+    return { terms, dolls: docs.map(parseDoll), nextCursor: docs[CATALOG_PAGE_SIZE - 1] ?? null };
   });
 }
 
@@ -112,6 +113,7 @@ async function callSaveFunction(
   request: CreateDollRequest | UpdateDollRequest,
 ): Promise<SaveDollResponse> {
   const response = unwrapResult(await session.callFunction(name, request, saveDollResponseSchema));
+  if (response.kind === 'saved') session.showSavedDoll(response.doll);
   void session.queryClient.invalidateQueries({ queryKey: [CATALOG_QUERY_KEY] });
   return response;
 }

@@ -12,7 +12,9 @@ import {
 import { pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { getErrorMessage } from '../forms/errorMessage';
 import { useFormExit } from '../forms/useFormExit';
+import { useSession } from '../hooks/ClientProvider';
 import { useConnection } from '../hooks/syncHooks';
 import { useCatalogPhoto } from '../photos/useCatalogPhoto';
 import { getBaseFields, useCatalogSave, type CatalogTarget } from './useCatalogSave';
@@ -32,6 +34,7 @@ function getWording(target: CatalogTarget) {
       bannerTitle: 'Changes apply for everyone',
       bannerMessage: 'This doll is in the shared catalog. Your edit is saved in its history.',
       saveLabel: 'Save for everyone',
+      savedMessage: 'Saved for everyone.',
     };
   }
   return {
@@ -39,11 +42,13 @@ function getWording(target: CatalogTarget) {
     bannerTitle: 'Shared with every collector',
     bannerMessage: 'These details join the shared catalog. Add your private details afterwards.',
     saveLabel: `Create and add to ${LIST_NAMES[target.status]}`,
+    savedMessage: `Created and added to your ${LIST_NAMES[target.status]}.`,
   };
 }
 
 /** The state of Catalog Edit, for a new doll or for a correction. */
 export function useCatalogEditor(options: CatalogEditorOptions) {
+  const { showNotice } = useSession();
   const { canEditCatalog } = useConnection();
   const { isExiting, exitForm } = useFormExit();
   // Fixed when the form opens, so that a version synced meanwhile is a conflict.
@@ -64,7 +69,10 @@ export function useCatalogEditor(options: CatalogEditorOptions) {
   const request = useCatalogSave({
     onDiscard: discard,
     onSaved(doll, { isPhotoPending }) {
-      if (!isPhotoPending) return exitForm(() => options.onSaved(doll));
+      if (!isPhotoPending) {
+        showNotice({ message: getWording(options.target).savedMessage });
+        return exitForm(() => options.onSaved(doll));
+      }
       // The form stays open on the saved doll, so that saving again retries only the photo.
       setTarget({ doll });
       form.reset(createCatalogFormValues(doll));
@@ -75,11 +83,10 @@ export function useCatalogEditor(options: CatalogEditorOptions) {
   async function submitFields(formFields: CatalogFormFields): Promise<void> {
     const editedFields = pickEditedFields(formFields, baseValues, form.getValues());
     const preparedPhoto = await photo.prepareForSave();
-    if (preparedPhoto.kind === 'rejected') return;
     request.submit({
       target,
       fields: { ...baseFields, ...editedFields, imageKey: preparedPhoto.imageKey },
-      isPhotoPending: preparedPhoto.kind === 'notUploaded',
+      isPhotoPending: preparedPhoto.isPending,
     });
   }
   const submission = useMutation({ mutationFn: submitFields });
@@ -94,7 +101,7 @@ export function useCatalogEditor(options: CatalogEditorOptions) {
     save: () => void form.handleSubmit((fields) => submission.mutate(fields))(),
     isSaving: submission.isPending || request.isPending || isExiting,
     canSave: canEditCatalog,
-    errorMessage: request.errorMessage,
+    errorMessage: getErrorMessage(submission.error) ?? request.errorMessage,
     hasUnsavedChanges: (isDirty || photo.isChanged) && !isExiting,
     conflict: isExiting ? null : request.conflict,
     dismissConflict: request.dismissConflict,

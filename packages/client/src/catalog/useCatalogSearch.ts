@@ -25,6 +25,8 @@ export interface CatalogSearch extends PagedList {
   dolls: CatalogDoll[];
   /** As in "7 matches in the shared catalog". */
   summary: string;
+  /** Changes with the search that `dolls` answers, but not with further pages. */
+  resultsKey: string;
 }
 
 /** Orders each page by title. Sorting across pages would move rows that the user has passed. */
@@ -72,5 +74,6 @@ export function useCatalogSearch(searchText: string): CatalogSearch {
   // "No matches" for earlier text would read as the answer for the current text.
   const isAwaitingFirstMatch = list.status === 'ready' && isOutdated && dolls.length === 0;
   const status = isAwaitingFirstMatch ? 'loading' : list.status;
-  return { ...list, status, dolls, summary: getSummary() };
+  const resultsKey = search.data?.pages[0]?.terms.join(' ') ?? '';
+  return { ...list, status, dolls, summary: getSummary(), resultsKey };
 }

@@ -1,11 +1,12 @@
 import { useState } from 'react';
+import { RequestError } from '../requests/requestResult';
 import { getUploadFailureMessage, usePhotoUpload, type LocalPhoto } from './usePhotoUpload';
 
-export type PreparedPhoto =
-  | { kind: 'ready'; imageKey: string | null }
-  /** The upload failed and can be retried. `imageKey` is the doll's photo without it. */
-  | { kind: 'notUploaded'; imageKey: string | null }
-  | { kind: 'rejected' };
+export interface PreparedPhoto {
+  imageKey: string | null;
+  /** True when the upload failed and can be retried; `imageKey` is then the photo without it. */
+  isPending: boolean;
+}
 
 /** The photo field of Catalog Edit. A chosen photo uploads at once, while the user keeps typing. */
 export function useCatalogPhoto(storedImageKey: string | null) {
@@ -42,15 +43,15 @@ export function useCatalogPhoto(storedImageKey: string | null) {
       clearUpload();
     },
 
-    /** Waits for the upload, after restarting one that failed. */
+    /** Waits for the upload, after restarting one that failed. Throws if the file is rejected. */
     async prepareForSave(): Promise<PreparedPhoto> {
-      if (chosenUpload === null) return { kind: 'ready', imageKey };
+      if (chosenUpload === null) return { imageKey, isPending: false };
       const { key, photo } = chosenUpload;
       const result = await (failure ? startUpload(photo, key) : chosenUpload).completion;
-      if (result.kind === 'rejected') return { kind: 'rejected' };
+      if (result.kind === 'rejected') throw new RequestError(result);
       return result.kind === 'ok'
-        ? { kind: 'ready', imageKey: key }
-        : { kind: 'notUploaded', imageKey };
+        ? { imageKey: key, isPending: false }
+        : { imageKey, isPending: true };
     },
   };
 }
