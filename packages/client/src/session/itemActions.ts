@@ -4,6 +4,7 @@ import {
   createRemoveEdit,
   formatCount,
   invertItemEdit,
+  LIST_NAMES,
   type EditableFields,
   type Item,
   type ItemEdit,
@@ -14,7 +15,6 @@ import type { EditItemsOptions, EditItemsResult } from '../sync/itemEditor';
 import type { Session } from './session';
 
 const MAX_NAMED_DOLL_COUNT = 3;
-const LIST_NAMES: Record<ItemStatus, string> = { owned: 'collection', wishlist: 'wishlist' };
 
 type ActionSession = Pick<Session, 'editItems' | 'itemStore' | 'showNotice'>;
 /** Returns the success message for the changed dolls, named by `subject`. */
