@@ -32,9 +32,9 @@ export interface FunctionDependencies {
 
 const BULK_WORK_OPTIONS = { timeoutSeconds: 540, memory: '512MiB' } as const;
 
-// The timeout includes receiving the body: 15 MB at 20 kB/s. Two photos of 100 megapixels fit in
-// the memory of one instance.
-const MEDIA_OPTIONS = { timeoutSeconds: 900, memory: '1GiB', concurrency: 2, cors: true } as const;
+// The timeout includes receiving the body: 15 MB at 20 kB/s. A progressive photo of 100 megapixels
+// needs about 1 GiB, so an instance handles one request at a time.
+const MEDIA_OPTIONS = { timeoutSeconds: 900, memory: '2GiB', concurrency: 1, cors: true } as const;
 
 /** Returns every Cloud Function under its deployed name. */
 export function createFunctions(dependencies: FunctionDependencies) {
