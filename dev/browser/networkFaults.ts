@@ -36,9 +36,9 @@ export function createNetworkFaults(page: Page) {
     /** Ends every fault and lets stalled requests proceed. */
     async restore() {
       await page.context().setOffline(false);
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
       // A stalled request that the page has abandoned can no longer be continued.
       await Promise.allSettled(stalledRoutes.splice(0).map((route) => route.continue()));
-      await page.unrouteAll({ behavior: 'ignoreErrors' });
     },
   };
 }

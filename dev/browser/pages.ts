@@ -1,4 +1,5 @@
 import { chromium, type Browser, type Page } from '@playwright/test';
+import { noop } from 'es-toolkit';
 import { getServiceUrl } from '../ports';
 import type { TestAccount } from '../seed/testAccount';
 import type { FrontendName } from '../stack/frontends';
@@ -34,6 +35,8 @@ export async function createPage(browser: Browser, viewportName: ViewportName): 
   const context = await browser.newContext({ deviceScaleFactor, hasTouch, locale: 'en-US' });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
+  // Only hot reloading uses WebSockets. Unconnected, it cannot reload a page when a file is saved.
+  await context.routeWebSocket(/./, noop);
   const page = await context.newPage();
   await setViewport(page, viewportName);
   return page;

@@ -15,7 +15,7 @@ import type { Scenario, ScenarioContext } from './scenario';
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
 const DEFAULT_VIEWPORTS = { preview: 'phone', website: 'desktop' } as const;
 /** What Chromium and the Firestore SDK log about a failed request. */
-const NETWORK_ERRORS = [/Failed to load resource/, /@firebase\/firestore/, /WebSocket/];
+const NETWORK_ERRORS = [/Failed to load resource/, /@firebase\/firestore/];
 const SAMPLE_DOLL_IDS = new Set(SAMPLE_DOLLS.map((doll) => doll.id));
 
 async function createScenarioAccount({ account: options = {} }: Scenario) {

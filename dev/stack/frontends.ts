@@ -46,8 +46,13 @@ export function startDevServer(
   return startServer(scope, {
     name: 'Metro',
     command: [...getExpoStartCommand(address), '--localhost'],
-    // Metro listens on "localhost", which can resolve to ::1 first; the stack uses 127.0.0.1.
-    env: { ...EXPO_ENV, NODE_OPTIONS: '--dns-result-order=ipv4first' },
+    env: {
+      ...EXPO_ENV,
+      // Otherwise Expo advertises itself on the local network and downloads its DevTools app.
+      EXPO_UNSTABLE_HEADLESS: '1',
+      // Metro listens on "localhost", which can resolve to ::1 first; the stack uses 127.0.0.1.
+      NODE_OPTIONS: '--dns-result-order=ipv4first',
+    },
     logPath,
     readyPattern: /Waiting on http/,
   });

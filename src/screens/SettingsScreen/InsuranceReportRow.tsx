@@ -12,7 +12,7 @@ export function InsuranceReportRow() {
   return (
     <>
       <ListRow
-        icon="document-text-outline"
+        icon="shield-checkmark-outline"
         title="Insurance report"
         subtitle="A PDF with photos and values"
         trailing={hasPack ? undefined : <UnlockBadge />}

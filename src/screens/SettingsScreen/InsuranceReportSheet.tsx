@@ -59,7 +59,9 @@ export function InsuranceReportSheet({ onClose }: { onClose: () => void }) {
     >
       {summary && (
         <>
-          <StatRow stats={Object.values(summary.figures)} />
+          <StatRow
+            stats={[summary.figures.dolls, summary.figures.pieces, summary.figures.totalValue]}
+          />
           <Text color="textSecondary">
             Lists each doll with its photo, condition, location, cost and value. {summary.valueNote}
           </Text>
