@@ -1,18 +1,22 @@
-import { createFirebaseConnection, createHttpMediaStore } from '@vitrine/client';
+import {
+  createDeployedMediaStore,
+  createFirebaseConnection,
+  parseVariables,
+} from '@vitrine/client';
 import { registerRootComponent } from 'expo';
 import { initializeApp } from 'firebase/app';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 import { App } from './App';
 import appConfig from './app.json';
-import { parseEnvironment } from './src/environment';
+import { environmentSchema } from './src/environment';
 import { createNativeServices } from './src/services/createNativeServices';
 import { createGoogleIdTokenSource } from './src/services/googleIdTokenSource';
 import { initializePersistentAuth } from './src/services/persistentAuth';
 import { unavailableBilling } from './src/services/unavailableBilling';
 
 // Expo inlines a variable only where it is written out as `process.env.NAME`.
-const environment = parseEnvironment({
+const environment = parseVariables(environmentSchema, {
   EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
   EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
@@ -21,18 +25,16 @@ const environment = parseEnvironment({
   EXPO_PUBLIC_WEBSITE_URL: process.env.EXPO_PUBLIC_WEBSITE_URL,
 });
 
-const projectId = environment.EXPO_PUBLIC_FIREBASE_PROJECT_ID;
-const app = initializeApp({ projectId, apiKey: environment.EXPO_PUBLIC_FIREBASE_API_KEY });
+const app = initializeApp({
+  projectId: environment.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+  apiKey: environment.EXPO_PUBLIC_FIREBASE_API_KEY,
+});
 const auth = initializePersistentAuth(app);
 const { ios, android } = appConfig.expo;
 
 const services = createNativeServices({
   firebase: createFirebaseConnection(app, auth),
-  mediaStore: createHttpMediaStore({
-    functionUrl: `https://us-central1-${projectId}.cloudfunctions.net/media`,
-    filesUrl: environment.EXPO_PUBLIC_MEDIA_FILES_URL,
-    getIdToken: async () => auth.currentUser?.getIdToken(),
-  }),
+  mediaStore: createDeployedMediaStore(environment, auth),
   idTokenSource:
     Platform.OS === 'ios'
       ? createGoogleIdTokenSource(

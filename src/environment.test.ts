@@ -1,6 +1,7 @@
+import { parseVariables } from '@vitrine/client';
 import { readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
-import { parseEnvironment } from './environment';
+import { environmentSchema } from './environment';
 
 const VARIABLES = {
   EXPO_PUBLIC_FIREBASE_API_KEY: 'key',
@@ -12,7 +13,7 @@ const VARIABLES = {
 };
 
 test('a complete environment is accepted', () => {
-  expect(parseEnvironment(VARIABLES)).toEqual(VARIABLES);
+  expect(parseVariables(environmentSchema, VARIABLES)).toEqual(VARIABLES);
 });
 
 test('the error names each unset or blank variable', () => {
@@ -21,17 +22,19 @@ test('the error names each unset or blank variable', () => {
     EXPO_PUBLIC_FIREBASE_API_KEY: undefined,
     EXPO_PUBLIC_WEBSITE_URL: ' ',
   };
-  expect(() => parseEnvironment(variables)).toThrow(
+  expect(() => parseVariables(environmentSchema, variables)).toThrow(
     'EXPO_PUBLIC_FIREBASE_API_KEY is missing; EXPO_PUBLIC_WEBSITE_URL is missing.',
   );
 });
 
 test('a cleartext URL, which both platforms block in a release, is refused', () => {
   const variables = { ...VARIABLES, EXPO_PUBLIC_MEDIA_FILES_URL: 'http://photos.example.com' };
-  expect(() => parseEnvironment(variables)).toThrow('MEDIA_FILES_URL must be an https URL');
+  expect(() => parseVariables(environmentSchema, variables)).toThrow(
+    'MEDIA_FILES_URL must be an https URL',
+  );
 });
 
 test('.env.example lists every variable', () => {
   const example = parseEnv(readFileSync('.env.example', 'utf8'));
-  expect(Object.keys(example).sort()).toEqual(Object.keys(VARIABLES).sort());
+  expect(Object.keys(example).sort()).toEqual(Object.keys(environmentSchema.shape).sort());
 });

@@ -9,6 +9,7 @@ import { createFakeAccelerometer } from '../../test/helpers/fakes/fakeAccelerome
 import { ID_TOKEN_PARAMETER } from '../testLogins';
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { createFileStores } from './browser/fileStores';
+import { photoEncoder } from './browser/photoEncoder';
 import { documentPicker, photoPicker } from './browser/pickers';
 import { sharing } from './browser/sharing';
 import { createDevBackend } from './createDevBackend';
@@ -31,8 +32,9 @@ window.vitrinePreview = {
 
 const idToken = new URLSearchParams(location.search).get(ID_TOKEN_PARAMETER);
 if (idToken !== null) {
-  history.replaceState(null, '', location.pathname);
-  void client.signInWithGoogleIdToken(idToken);
+  // Without the parameter, a reload after sign-out stays signed out.
+  const removeParameter = () => history.replaceState(null, '', location.pathname);
+  void client.signInWithGoogleIdToken(idToken).then(removeParameter);
 }
 
 registerDevApp({
@@ -44,6 +46,7 @@ registerDevApp({
   documentPicker,
   haptics: { playFeedback: noop },
   orientationMonitor,
+  photoEncoder,
   photoPicker,
   sharing,
   systemSettings: { openAppSettings: async () => alert('A phone opens its Settings app here.') },

@@ -16,7 +16,7 @@ export function ThemeSwatch({ theme: { colors }, height, ringColor }: ThemeSwatc
   const border = { borderColor: ringColor ?? colors.border, borderWidth: ringColor ? 2 : 1 };
   return (
     <LinearGradient colors={[colors.background, wallColor]} style={[styles.swatch, { height }]}>
-      <DollSilhouette color={colors.primary} style={[styles.doll, { height: height * 0.68 }]} />
+      <DollSilhouette color={colors.primary} style={[styles.doll, { height: height * 0.64 }]} />
       <View style={[styles.shelf, { backgroundColor: colors.shelfEdge }]} />
       <View style={[styles.border, border]} />
     </LinearGradient>

@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay, withTimeout } from 'es-toolkit';
 import { AuthRequest, exchangeCodeAsync, Prompt, type AuthSessionResult } from 'expo-auth-session';
 import { Linking } from 'react-native';
 import type { IdTokenSource } from './types';
@@ -8,6 +8,7 @@ const GOOGLE_ENDPOINTS = {
   tokenEndpoint: 'https://oauth2.googleapis.com/token',
 };
 const LATE_REDIRECT_TIMEOUT_MS = 1000;
+const CODE_EXCHANGE_TIMEOUT_MS = 30_000;
 
 /**
  * On Android, `promptAsync` races the redirect against the app becoming active, so a successful
@@ -46,9 +47,10 @@ export function createGoogleIdTokenSource(clientId: string, applicationId: strin
 
       const { code } = result.params;
       if (code === undefined) throw new Error('The OAuth redirect has no "code" parameter.');
-      const { idToken } = await exchangeCodeAsync(
-        { clientId, redirectUri, code, extraParams: { code_verifier: request.codeVerifier ?? '' } },
-        GOOGLE_ENDPOINTS,
+      const extraParams = { code_verifier: request.codeVerifier ?? '' };
+      const { idToken } = await withTimeout(
+        () => exchangeCodeAsync({ clientId, redirectUri, code, extraParams }, GOOGLE_ENDPOINTS),
+        CODE_EXCHANGE_TIMEOUT_MS,
       );
       if (idToken === undefined) throw new Error('The OAuth token response has no "id_token".');
       return idToken;

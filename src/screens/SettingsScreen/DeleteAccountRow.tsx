@@ -22,7 +22,6 @@ export function DeleteAccountRow() {
       <ConfirmSheet
         {...ACCOUNT_DELETION_WORDING}
         isOpen={isConfirming}
-        cancelLabel="Keep my account"
         isDestructive
         isLoading={isDeleting}
         error={errorMessage}

@@ -1,23 +1,36 @@
-import { useCollectionExport } from '@vitrine/client';
+import { useMutation } from '@tanstack/react-query';
+import { useCollectionExport, useHasPack, useSession } from '@vitrine/client';
+import { ListRow } from '../../components/ListRow';
 import { useServices } from '../../context/ServicesContext';
-import { ExportPackRow } from './ExportPackRow';
+import { usePackGate } from '../../hooks/usePackGate';
+import { RowSpinner } from './RowSpinner';
+import { UnlockBadge } from './UnlockBadge';
+
+const FAILURE_MESSAGE = "The export couldn't be saved. Check that this device has free space.";
 
 export function ExportRow() {
+  const { showNotice } = useSession();
   const { sharing } = useServices();
-  const { createExportFile } = useCollectionExport();
+  const hasPack = useHasPack('export');
+  const runWithPack = usePackGate();
+  const { isReady, createExportFile } = useCollectionExport();
+  const { mutate: shareExport, isPending } = useMutation({
+    async mutationFn() {
+      const { fileName, text } = await createExportFile();
+      await sharing.shareCsv(fileName, text);
+    },
+    onError: () => showNotice({ tone: 'error', message: FAILURE_MESSAGE }),
+  });
 
-  async function shareExport(): Promise<void> {
-    const { fileName, text } = await createExportFile();
-    await sharing.shareCsv(fileName, text);
-  }
-
+  const spinner = isPending ? <RowSpinner /> : undefined;
   return (
-    <ExportPackRow
+    <ListRow
       icon="download-outline"
       title="Export"
       subtitle="Save everything as a CSV"
-      shareFile={shareExport}
-      failureMessage="The export couldn't be saved. Check that this device has free space."
+      trailing={hasPack ? spinner : <UnlockBadge />}
+      disabled={isPending || !isReady}
+      onPress={() => runWithPack('export', shareExport)}
     />
   );
 }

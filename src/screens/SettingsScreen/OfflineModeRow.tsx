@@ -16,9 +16,10 @@ const ROW = {
 } as const;
 
 function getTurnOffMessage(pendingEditCount: number): string {
-  const message = 'Downloaded photos are removed, and Vitrine needs a connection to open and edit.';
+  const message = 'Your downloaded photos will be removed, and Vitrine will need a connection.';
   if (pendingEditCount === 0) return message;
-  return `You have ${formatCount(pendingEditCount, 'change')} waiting to sync. Vitrine keeps trying, and nothing is lost. ${message}`;
+  const changes = formatCount(pendingEditCount, 'change');
+  return `${message} The ${changes} waiting to sync will still be sent when you reconnect.`;
 }
 
 export function OfflineModeRow() {

@@ -1,4 +1,4 @@
-import { useConnection, useProfile, useSession } from '@vitrine/client';
+import { useConnection, useIgnoreArticles, useProfile, useSession } from '@vitrine/client';
 import { CURRENCY_NAMES } from '@vitrine/domain';
 import { uniq } from 'es-toolkit';
 import { useState } from 'react';
@@ -7,8 +7,6 @@ import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { Switch } from '../../components/Switch';
 
-const ARTICLES_LABEL = 'Ignore leading The/A/An';
-
 function formatCurrency(code: string): string {
   const name = CURRENCY_NAMES[code];
   return name === undefined ? code : `${name} (${code})`;
@@ -16,7 +14,8 @@ function formatCurrency(code: string): string {
 
 export function PreferencesCard() {
   const { locale, updateProfile } = useSession();
-  const { ignoreArticles, currencyCode } = useProfile();
+  const { currencyCode } = useProfile();
+  const ignoreArticles = useIgnoreArticles();
   const { canEditItems } = useConnection();
   const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
 
@@ -26,14 +25,14 @@ export function PreferencesCard() {
       <Card padding="rows">
         <ListRow
           icon="text-outline"
-          title={ARTICLES_LABEL}
+          title={ignoreArticles.label}
           subtitle="When sorting by title"
           trailing={
             <Switch
-              label={ARTICLES_LABEL}
-              value={ignoreArticles}
+              label={ignoreArticles.label}
+              value={ignoreArticles.isEnabled}
               disabled={!canEditItems}
-              onValueChange={(value) => updateProfile({ ignoreArticles: value })}
+              onValueChange={ignoreArticles.setIsEnabled}
             />
           }
         />
@@ -48,7 +47,7 @@ export function PreferencesCard() {
       <OptionSheet
         isOpen={isChoosingCurrency}
         title="Currency"
-        subtitle="Changes the symbol only. Amounts aren't converted."
+        subtitle="Amounts are relabelled, not converted."
         options={currencyCodes.map((code) => ({ value: code, label: formatCurrency(code) }))}
         value={currencyCode}
         onSelect={(code) => updateProfile({ currencyCode: code })}

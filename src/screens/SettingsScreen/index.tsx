@@ -1,5 +1,8 @@
+import { spacing } from '@vitrine/theme';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { ConnectionBanner } from '../../components/ConnectionBanner';
+import { ContentColumn } from '../../components/ContentColumn';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -9,6 +12,7 @@ import { AccountCard } from './AccountCard';
 import { DeleteAccountRow } from './DeleteAccountRow';
 import { ExportRow } from './ExportRow';
 import { ImportRow } from './ImportRow';
+import { InsuranceReportRow } from './InsuranceReportRow';
 import { OfflineModeRow } from './OfflineModeRow';
 import { PreferencesCard } from './PreferencesCard';
 import { RestorePurchasesRow } from './RestorePurchasesRow';
@@ -21,13 +25,16 @@ export function SettingsScreen() {
   return (
     <Screen>
       <ScreenHeader title="Settings" />
+      <ContentColumn>
+        <ConnectionBanner style={styles.banner} />
+      </ContentColumn>
       <ScreenScrollView>
-        <ConnectionBanner />
         <AccountCard />
         <ThemeCard />
         <Card padding="rows">
           <OfflineModeRow />
           <ExportRow />
+          <InsuranceReportRow />
           <ImportRow />
           <RestorePurchasesRow />
         </Card>
@@ -44,3 +51,7 @@ export function SettingsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: spacing.sm },
+});

@@ -65,7 +65,7 @@ const ARCH = { borderTopLeftRadius: 72, borderTopRightRadius: 72 };
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    frame: { flex: 1, minHeight: 180, alignItems: 'center', justifyContent: 'center' },
+    frame: { flex: 1, minHeight: 130, alignItems: 'center', justifyContent: 'center' },
     artwork: {
       ...ARTWORK_SIZE,
       position: 'absolute',

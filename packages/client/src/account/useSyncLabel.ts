@@ -1,4 +1,4 @@
-import { formatCount, formatLastSynced } from '@vitrine/domain';
+import { formatLastSynced } from '@vitrine/domain';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useSession } from '../hooks/ClientProvider';
@@ -11,10 +11,9 @@ export function useIsSynced(): boolean {
   return usePendingEditCount() === 0 && isOnline;
 }
 
-/** Returns text such as "Synced just now" or "2 changes waiting to sync". */
+/** Returns text such as "Synced just now" or "Synced 2 hours ago". */
 export function useSyncLabel(): string {
   const { lastSyncedAt } = useConnection();
-  const pendingEditCount = usePendingEditCount();
   const isSynced = useIsSynced();
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
@@ -22,7 +21,6 @@ export function useSyncLabel(): string {
     return () => clearInterval(timer);
   }, []);
 
-  if (pendingEditCount > 0) return `${formatCount(pendingEditCount, 'change')} waiting to sync`;
   // While online the listeners keep the data current, however old the last load is.
   return formatLastSynced(isSynced ? now : lastSyncedAt, now);
 }
