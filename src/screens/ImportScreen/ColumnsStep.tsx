@@ -59,6 +59,7 @@ export function ColumnsStep({ flow, mapping, errors, onChangeFile }: ColumnsStep
         <Card padding="rows">
           <ListRow
             title={IMPORT_WORDING.headerSwitchLabel}
+            subtitle={IMPORT_WORDING.headerSwitchHint}
             trailing={
               <Switch
                 label={IMPORT_WORDING.headerSwitchLabel}
@@ -70,7 +71,7 @@ export function ColumnsStep({ flow, mapping, errors, onChangeFile }: ColumnsStep
         </Card>
         {!mapping.hasStatusColumn && (
           <Card>
-            <FormField label={IMPORT_WORDING.statusLabel}>
+            <FormField label={IMPORT_WORDING.statusLabel} hint={IMPORT_WORDING.statusHint}>
               <SegmentedControl
                 label={IMPORT_WORDING.statusLabel}
                 options={IMPORT_STATUS_OPTIONS}

@@ -58,10 +58,8 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>) {
       )}
       <ConfirmSheet
         isOpen={leaveAction !== null}
-        title={IMPORT_WORDING.leaveTitle}
+        {...IMPORT_WORDING.leaveQuestion}
         message={leaveWarning ?? undefined}
-        confirmLabel="Leave"
-        cancelLabel="Stay"
         isDestructive
         onConfirm={() => leaveAction && navigation.dispatch(leaveAction)}
         onClose={() => setLeaveAction(null)}

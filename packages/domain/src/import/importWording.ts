@@ -23,14 +23,16 @@ export const IMPORT_WORDING = {
   mappingFootnote:
     'Title and Brand are required. Nothing is added until you confirm on the next step.',
   headerSwitchLabel: 'Has a row of column names',
+  headerSwitchHint: 'Turn this off if the first row is a doll.',
   sheetHint: 'One sheet is imported at a time.',
   dateOrderLabel: 'Which comes first in your dates?',
   statusLabel: 'Add these dolls to',
+  statusHint: 'No column says which dolls you own.',
   matchingMessage: 'Looking for your dolls in the shared catalog…',
   keptValuesTitle: 'Kept in your personal notes',
   rejectedRowsAdvice: 'Fix them in your file and import it again. Nothing is added twice.',
   offlineMessage: 'You’re offline. Importing needs a connection.',
-  leaveTitle: 'Leave this import?',
+  leaveQuestion: { title: 'Leave this import?', confirmLabel: 'Leave', cancelLabel: 'Stay' },
 } as const;
 
 /** The illustration on the first step: a header and three rows. */

@@ -8,10 +8,16 @@ import {
 import { useState, type DragEvent } from 'react';
 import { Card } from '../../components/Card';
 import { FileButton } from '../../components/FileButton';
+import { SettingRow } from '../../components/SettingRow';
 import styles from './ChooseFileStep.module.css';
-import { IconRow } from './IconRow';
 
 export const SPREADSHEET_EXTENSIONS = '.csv,.tsv,.txt,.xlsx,.xls';
+
+const TIPS = [
+  { icon: documentTextOutline, ...IMPORT_WORDING.formatsTip },
+  { icon: lockClosedOutline, ...IMPORT_WORDING.privacyTip },
+  { icon: copyOutline, ...IMPORT_WORDING.repeatTip },
+];
 
 interface ChooseFileStepProps {
   isReading: boolean;
@@ -67,9 +73,11 @@ export function ChooseFileStep({ isReading, onChooseFile }: ChooseFileStepProps)
         <p>or drop it here</p>
       </section>
       <Card>
-        <IconRow icon={documentTextOutline} {...IMPORT_WORDING.formatsTip} />
-        <IconRow icon={lockClosedOutline} {...IMPORT_WORDING.privacyTip} />
-        <IconRow icon={copyOutline} {...IMPORT_WORDING.repeatTip} />
+        {TIPS.map(({ icon, title, subtitle }) => (
+          <SettingRow key={title} icon={icon} title={title} description={subtitle}>
+            {null}
+          </SettingRow>
+        ))}
       </Card>
     </>
   );

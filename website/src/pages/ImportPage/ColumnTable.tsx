@@ -4,7 +4,7 @@ import { arrowForward } from 'ionicons/icons';
 import { Card } from '../../components/Card';
 import { SelectField } from '../../components/Field';
 import { Icon } from '../../components/Icon';
-import styles from './ColumnsStep.module.css';
+import styles from './ColumnTable.module.css';
 
 const TARGET_OPTIONS = IMPORT_TARGET_OPTIONS.map(({ value, label, isShared }) => ({
   value,

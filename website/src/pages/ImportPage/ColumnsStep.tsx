@@ -6,9 +6,9 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FileButton } from '../../components/FileButton';
+import { SettingRow } from '../../components/SettingRow';
 import { SPREADSHEET_EXTENSIONS } from './ChooseFileStep';
 import { ColumnTable } from './ColumnTable';
-import { IconRow } from './IconRow';
 import styles from './ImportPage.module.css';
 import { MappingOptions } from './MappingOptions';
 
@@ -32,7 +32,11 @@ export function ColumnsStep({ flow, mapping, errors, onChangeFile }: ColumnsStep
     <>
       <div ref={fileCardRef}>
         <Card>
-          <IconRow icon={documentTextOutline} title={mapping.fileName} subtitle={mapping.sizeText}>
+          <SettingRow
+            icon={documentTextOutline}
+            title={mapping.fileName}
+            description={mapping.sizeText}
+          >
             <FileButton
               variant="text"
               aria-label="Change file"
@@ -42,7 +46,7 @@ export function ColumnsStep({ flow, mapping, errors, onChangeFile }: ColumnsStep
             >
               Change
             </FileButton>
-          </IconRow>
+          </SettingRow>
         </Card>
       </div>
       {errors.title && <Banner tone="danger">{errors.title}</Banner>}

@@ -51,30 +51,3 @@
 .actions p {
   flex: 1 1 14rem;
 }
-
-.iconRow {
-  display: flex;
-  align-items: center;
-  gap: var(--space-md);
-}
-
-.iconRow > :first-child {
-  display: grid;
-  flex: none;
-  place-items: center;
-  width: 2.5rem;
-  height: 2.5rem;
-  border-radius: var(--radius-thumbnail);
-  background: var(--color-surface-muted);
-  color: var(--color-primary);
-}
-
-.iconRow > :nth-child(2) {
-  flex: 1;
-  min-width: 0;
-  overflow-wrap: anywhere;
-}
-
-.iconRow strong {
-  font: var(--font-body-medium);
-}

@@ -70,7 +70,9 @@ export function ImportPage() {
         <ReviewStep review={step.review} onBack={flow.showColumns} onImport={flow.startImport} />
       )}
       {step.name === 'result' && <ResultStep run={step.run} onMatchAgain={flow.showColumns} />}
-      {leaveWarning !== null && <UnsavedChangesGuard />}
+      {leaveWarning !== null && (
+        <UnsavedChangesGuard wording={{ ...IMPORT_WORDING.leaveQuestion, message: leaveWarning }} />
+      )}
     </Page>
   );
 }

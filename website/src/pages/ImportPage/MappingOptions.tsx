@@ -6,31 +6,12 @@ import {
   type DateOrder,
   type MappingErrors,
 } from '@vitrine/domain';
-import type { ReactNode } from 'react';
+import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { SelectField, TextField } from '../../components/Field';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { SettingRow } from '../../components/SettingRow';
 import { Switch } from '../../components/Switch';
-import styles from './ColumnsStep.module.css';
-
-interface OptionRowProps {
-  label: string;
-  hint?: string;
-  error?: string;
-  children: ReactNode;
-}
-
-function OptionRow({ label, hint, error, children }: OptionRowProps) {
-  return (
-    <div className={styles.option}>
-      <div>
-        <strong>{label}</strong>
-        {error ? <p role="alert">{error}</p> : hint && <p>{hint}</p>}
-      </div>
-      {children}
-    </div>
-  );
-}
 
 interface MappingOptionsProps {
   mapping: ColumnMapping;
@@ -43,7 +24,7 @@ export function MappingOptions({ mapping, errors }: MappingOptionsProps) {
   return (
     <Card>
       {sheetOptions.length > 1 && (
-        <OptionRow label="Sheet" hint={sheetHint}>
+        <SettingRow title="Sheet" description={sheetHint}>
           <SelectField
             label="Sheet"
             isLabelHidden
@@ -51,10 +32,10 @@ export function MappingOptions({ mapping, errors }: MappingOptionsProps) {
             value={mapping.table.sheet.name}
             onChange={mapping.selectSheet}
           />
-        </OptionRow>
+        </SettingRow>
       )}
       {brandField && (
-        <OptionRow label={brandField.label} hint={brandField.hint}>
+        <SettingRow title={brandField.label} description={brandField.hint}>
           <TextField
             label={brandField.label}
             isLabelHidden
@@ -63,35 +44,36 @@ export function MappingOptions({ mapping, errors }: MappingOptionsProps) {
             error={errors.brand}
             onChange={(event) => changeSettings({ defaultBrand: event.target.value })}
           />
-        </OptionRow>
+        </SettingRow>
       )}
       {dateOrderHint && (
-        <OptionRow label={dateOrderLabel} hint={dateOrderHint} error={errors.dateOrder}>
+        <SettingRow title={dateOrderLabel} description={dateOrderHint}>
           <SegmentedControl<DateOrder | ''>
             label={dateOrderLabel}
             options={DATE_ORDER_OPTIONS}
             value={settings.dateOrder ?? ''}
             onChange={(dateOrder) => changeSettings({ dateOrder: dateOrder || null })}
           />
-        </OptionRow>
+        </SettingRow>
       )}
+      {errors.dateOrder && <Banner tone="danger">{errors.dateOrder}</Banner>}
       {!mapping.hasStatusColumn && (
-        <OptionRow label={statusLabel}>
+        <SettingRow title={statusLabel} description={IMPORT_WORDING.statusHint}>
           <SegmentedControl
             label={statusLabel}
             options={IMPORT_STATUS_OPTIONS}
             value={settings.defaultStatus}
             onChange={(defaultStatus) => changeSettings({ defaultStatus })}
           />
-        </OptionRow>
+        </SettingRow>
       )}
-      <OptionRow label={headerSwitchLabel}>
+      <SettingRow title={headerSwitchLabel} description={IMPORT_WORDING.headerSwitchHint}>
         <Switch
           label={headerSwitchLabel}
           isOn={mapping.table.headerRow !== null}
           onChange={mapping.setHasHeader}
         />
-      </OptionRow>
+      </SettingRow>
     </Card>
   );
 }

@@ -25,3 +25,7 @@ export const FILE_MESSAGES = {
 export function describeUnclosedQuote(rowNumber: number): string {
   return `Row ${rowNumber} has a cell that starts with a quotation mark (") but doesn’t end with one. Fix that cell, or save the file as an Excel workbook (.xlsx), and try again.`;
 }
+
+export function describeOverlongRow(rowNumber: number): string {
+  return `Row ${rowNumber} is too long to read. It may have a quotation mark (") that is never closed.`;
+}

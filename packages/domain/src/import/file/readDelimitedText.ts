@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { yieldToEventLoop } from '../../timeSlicing';
 import { countKnownHeaders } from '../mapping/headerNames';
 import { appendRow } from './appendRow';
-import { describeUnclosedQuote, RefusedFileError } from './fileErrors';
+import { describeOverlongRow, describeUnclosedQuote, RefusedFileError } from './fileErrors';
 import type { Sheet, SheetRow } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -50,9 +50,12 @@ function parseRows(text: string, format: Format): Promise<SheetRow[]> {
   async function appendChunk({ data, errors }: Papa.ParseResult<string[]>): Promise<void> {
     // An error in the row that the chunk boundary cuts does not count: that row is parsed again.
     const errorIndex = errors.map(({ row = 0 }) => row).find((index) => index < data.length);
+    if (errorIndex !== undefined) {
+      throw new RefusedFileError(describeUnclosedQuote(parsedRowCount + errorIndex + 1));
+    }
     unfinishedRowLength = data.length === 0 ? unfinishedRowLength + CHUNK_LENGTH : 0;
-    if (errorIndex !== undefined || unfinishedRowLength > MAX_ROW_LENGTH) {
-      throw new RefusedFileError(describeUnclosedQuote(parsedRowCount + (errorIndex ?? 0) + 1));
+    if (unfinishedRowLength > MAX_ROW_LENGTH) {
+      throw new RefusedFileError(describeOverlongRow(parsedRowCount + 1));
     }
     for (const cells of data) appendRow(rows, ++parsedRowCount, removeCarriageReturn(cells));
     await yieldToEventLoop();

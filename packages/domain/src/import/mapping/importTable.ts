@@ -39,7 +39,8 @@ function findNamedHeaderRow(rows: SheetRow[]): SheetRow | undefined {
   if (!bestRow) return undefined;
   const knownCount = countKnownHeaders(bestRow.cells);
   // A doll's row can hold a known name by chance, such as the type "Doll" or the location "Shelf".
-  if (hasNumericCell(bestRow)) return knownCount >= 3 ? bestRow : undefined;
+  if (hasNumericCell(bestRow) && knownCount <= countFilledCells(bestRow.cells) / 2)
+    return undefined;
   if (knownCount >= 2) return bestRow;
   return knownCount === 1 && (bestRow === rows[0] || bestRow === findFirstWideRow(rows))
     ? bestRow

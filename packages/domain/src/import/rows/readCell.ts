@@ -12,7 +12,7 @@ import { parseCellAmount, type AmountNotation } from './cellAmounts';
 import { expandYear, parseCellDate, parseCellTimestamp, type DateOrder } from './cellDates';
 import { parseCellCondition, parseCellStatus } from './cellKeywords';
 
-const WHOLE_NUMBER = /^(\d+|\d[.,]\d{3})(?:[.,]0{1,2})?$/;
+const WHOLE_NUMBER = /^(\d+|\d[., ]\d{3})(?:[.,]0{1,2})?$/;
 const YEAR_IN_TEXT = /(?:^|\D)(\d{4})(?!\d)|^['’‘](\d\d)$/;
 const QUANTITY = /^(?:[x×] ?)?(\d+)(?:[.,]0{1,2})? ?(?:[x×]|pcs?\.?|pieces?|dolls?)?$/i;
 

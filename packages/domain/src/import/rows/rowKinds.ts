@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+import { parseMoney } from '../../values/money';
 import { countFilledCells, isBlankCell, type SheetRow } from '../file/sheet';
 import type { ImportTable } from '../mapping/importTable';
 import type { ImportTarget } from '../mapping/importTargets';
@@ -5,7 +7,6 @@ import type { ImportTarget } from '../mapping/importTargets';
 const TOTALS_LABEL =
   /^(?:grand |sub-? ?)?(?:totals?|sum|summe|gesamt)(?: (?:of )?(?:dolls?|items?|pieces|paid|spent|cost|value|worth|collection))*(?![\p{L}\p{N}])[^\p{L}]*(?:dolls)?$/iu;
 const CODE_FENCE = /^```\w*$/;
-const SUMMED_TARGETS: ImportTarget[] = ['purchasePriceCents', 'currentValueCents', 'quantity'];
 
 function hasLetter(cell = ''): boolean {
   return /\p{L}/u.test(cell);
@@ -20,17 +21,22 @@ function isRepeatedHeader({ cells }: SheetRow, headerRow: SheetRow | null): bool
 
 function isLabelledTotalsRow({ cells }: SheetRow, targets: ImportTarget[]): boolean {
   const isTotalsLabel = (cell: string) => TOTALS_LABEL.test(cell.trim());
-  // A doll that is really named "Total" has a brand.
-  const hasOtherText = (['title', 'brand'] as const)
+  // A doll that is really named "Total" has a brand or an ID.
+  const hasOtherText = (['title', 'brand', 'dollId'] as const)
     .map((target) => cells[targets.indexOf(target)] ?? '')
     .some((cell) => hasLetter(cell) && !isTotalsLabel(cell));
   return !hasOtherText && cells.some(isTotalsLabel);
 }
 
-function hasOnlySums({ cells }: SheetRow, targets: ImportTarget[]): boolean {
-  return cells.every(
-    (cell, index) => isBlankCell(cell) || SUMMED_TARGETS.includes(targets[index] ?? 'skip'),
-  );
+/** True for a last row without a label, each of whose cells is the sum of those above it. */
+function hasOnlySums({ cells }: SheetRow, { rows, sheet }: ImportTable): boolean {
+  const parseAmount = (cell = '') => parseMoney(cell, sheet.defaultDecimalSeparator) ?? 0;
+  return cells.every((cell, index) => {
+    if (isBlankCell(cell)) return true;
+    if (parseAmount(cell) === 0) return false;
+    const sum = sumBy(rows.slice(0, -1), (row) => parseAmount(row.cells[index]));
+    return sum === parseAmount(cell);
+  });
 }
 
 function isCodeFence({ cells }: SheetRow): boolean {
@@ -39,10 +45,12 @@ function isCodeFence({ cells }: SheetRow): boolean {
 
 /** True for a row that belongs to the layout of the sheet: a repeated header or totals. */
 export function isLayoutRow(row: SheetRow, table: ImportTable, targets: ImportTarget[]): boolean {
+  const isLastRow = row === table.rows.at(-1);
+  const hasNoTitle = isBlankCell(row.cells[targets.indexOf('title')]);
   return (
     isRepeatedHeader(row, table.headerRow) ||
     isLabelledTotalsRow(row, targets) ||
-    (row === table.rows.at(-1) && (hasOnlySums(row, targets) || isCodeFence(row)))
+    (isLastRow && (isCodeFence(row) || (hasNoTitle && hasOnlySums(row, table))))
   );
 }
 

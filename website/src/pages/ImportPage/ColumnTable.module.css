@@ -1,34 +1,3 @@
-.option {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  justify-content: space-between;
-  gap: var(--space-sm) var(--space-lg);
-  min-height: var(--size-touch-target);
-}
-
-.option > :first-child {
-  flex: 1 1 10rem;
-}
-
-.option > :has(label + div) {
-  flex: 0 1 max(45%, 15rem);
-}
-
-.option strong {
-  font: var(--font-body-medium);
-}
-
-.option > :first-child p,
-.columns p {
-  font: var(--font-footnote);
-  color: var(--color-text-secondary);
-}
-
-.option > :first-child p[role='alert'] {
-  color: var(--color-danger);
-}
-
 .columns {
   width: 100%;
   border-collapse: collapse;
@@ -54,7 +23,7 @@
 }
 
 .columns thead th:last-child {
-  width: max(45%, 9rem);
+  width: 50%;
 }
 
 .columns tbody tr + tr {
@@ -69,6 +38,8 @@
 .columns th p {
   overflow: hidden;
   padding-inline-end: var(--space-md);
+  font: var(--font-footnote);
+  color: var(--color-text-secondary);
   text-overflow: ellipsis;
   white-space: nowrap;
 }
