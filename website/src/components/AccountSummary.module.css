@@ -18,6 +18,7 @@
 }
 
 .text {
+  flex: 1;
   min-width: 0;
 
   strong {

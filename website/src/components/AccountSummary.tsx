@@ -1,7 +1,8 @@
 import { useIsSynced, useSession, useSyncLabel } from '@vitrine/client';
+import type { ReactNode } from 'react';
 import styles from './AccountSummary.module.css';
 
-export function AccountSummary() {
+export function AccountSummary({ children }: { children?: ReactNode }) {
   const { displayName, email } = useSession();
   const isSynced = useIsSynced();
   const syncLabel = useSyncLabel();
@@ -17,6 +18,7 @@ export function AccountSummary() {
         <strong>{name}</strong>
         <p data-is-synced={isSynced}>{syncLabel}</p>
       </div>
+      {children}
     </div>
   );
 }

@@ -47,22 +47,18 @@
 }
 
 .header {
-  display: flex;
-  align-items: start;
-  justify-content: space-between;
-  gap: var(--space-lg);
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) auto;
+  align-items: center;
+  gap: var(--space-xs) var(--space-lg);
   padding: var(--space-xl) var(--dialog-padding) var(--space-sm);
 
-  div {
-    min-width: 0;
-  }
-
   h2 {
-    margin-block: var(--space-sm) var(--space-xs);
     font: var(--font-sheet-title);
   }
 
   p {
+    grid-column: 1 / -1;
     color: var(--color-text-secondary);
   }
 }

@@ -20,23 +20,28 @@ interface DialogProps {
 export function Dialog(props: DialogProps) {
   const { title, description, size = 'medium', onClose, onSubmit, footer, children } = props;
   const titleId = useId();
+  const descriptionId = useId();
+  // The browser's validation stays on: only it can tell a half-typed date from an empty one.
   const Layout = onSubmit ? 'form' : 'div';
   return (
-    <Modal className={styles.dialog} data-size={size} aria-labelledby={titleId} onClose={onClose}>
+    <Modal
+      className={styles.dialog}
+      data-size={size}
+      aria-labelledby={titleId}
+      aria-describedby={description && descriptionId}
+      onClose={onClose}
+    >
       <Layout
         className={styles.layout}
-        noValidate={onSubmit && true}
         onSubmit={(event) => {
           event.preventDefault();
           onSubmit?.();
         }}
       >
         <div className={styles.header}>
-          <div>
-            <h2 id={titleId}>{title}</h2>
-            {description && <p>{description}</p>}
-          </div>
+          <h2 id={titleId}>{title}</h2>
           <IconButton icon={close} label="Close" onClick={onClose} />
+          {description && <p id={descriptionId}>{description}</p>}
         </div>
         {children && <div className={styles.body}>{children}</div>}
         {footer && <div className={styles.footer}>{footer}</div>}

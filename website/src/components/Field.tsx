@@ -54,21 +54,23 @@ function FieldFrame({ label, isLabelHidden, isRequired, error, renderControl }: 
 export interface TextFieldProps extends FieldProps, Omit<ComponentProps<'input'>, 'prefix'> {
   /** Shown before the text, such as a currency sign. */
   prefix?: string;
+  /** Marks the field. The form's schema enforces it, not the browser. */
+  isRequired?: boolean;
   suggestions?: readonly string[];
 }
 
 export function TextField(props: TextFieldProps) {
-  const { label, isLabelHidden, error, prefix, suggestions, ...inputProps } = props;
+  const { label, isLabelHidden, isRequired, error, prefix, suggestions, ...inputProps } = props;
   const listId = useId();
   return (
     <FieldFrame
-      {...{ label, isLabelHidden, error }}
-      isRequired={inputProps.required}
+      {...{ label, isLabelHidden, isRequired, error }}
       renderControl={(controlProps) => (
         <>
           {prefix && <span className={styles.prefix}>{prefix}</span>}
           <input
             autoComplete="off"
+            aria-required={isRequired}
             list={suggestions && listId}
             {...controlProps}
             {...inputProps}

@@ -10,7 +10,7 @@
     bottom: calc(5.5rem + env(safe-area-inset-bottom));
   }
 
-  /* A modal follows this copy, or is nested beside it. */
+  /* A modal is open above this copy. */
   main:has(dialog[open]) > &,
   dialog:has(dialog[open]) > &,
   dialog:has(~ dialog[open]) > & {

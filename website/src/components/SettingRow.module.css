@@ -12,6 +12,13 @@
   }
 }
 
+/* A select that wraps below the text takes the whole line. */
+.row > :has(select) {
+  @media (width < 480px) {
+    flex-basis: 100%;
+  }
+}
+
 .icon {
   display: grid;
   place-items: center;

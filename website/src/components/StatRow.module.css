@@ -8,7 +8,7 @@
     flex: 1 1 0;
     flex-direction: column-reverse;
     justify-content: start;
-    padding-inline: var(--space-sm);
+    padding-inline: var(--space-xs);
     text-align: center;
   }
 

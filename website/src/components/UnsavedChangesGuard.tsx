@@ -1,35 +1,33 @@
 import { useBeforeUnload, useBlocker } from 'react-router';
 import { ConfirmDialog } from './ConfirmDialog';
 
-interface DiscardDialogProps {
-  onDiscard: () => void;
-  onKeepEditing: () => void;
-}
+export const DISCARD_WORDING = {
+  title: 'Discard your changes?',
+  message: 'What you entered has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
 
-export function DiscardDialog({ onDiscard, onKeepEditing }: DiscardDialogProps) {
-  return (
-    <ConfirmDialog
-      title="Discard your changes?"
-      message="What you entered has not been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      isDestructive
-      onConfirm={onDiscard}
-      onCancel={onKeepEditing}
-    />
-  );
+interface UnsavedChangesGuardProps {
+  wording?: typeof DISCARD_WORDING;
+  onDiscard?: () => void;
 }
 
 /** While mounted, asks before a navigation, a reload or the closing of the tab. */
-export function UnsavedChangesGuard({ onDiscard }: { onDiscard?: () => void }) {
+export function UnsavedChangesGuard({
+  wording = DISCARD_WORDING,
+  onDiscard,
+}: UnsavedChangesGuardProps) {
   const blocker = useBlocker(true);
   useBeforeUnload((event) => event.preventDefault());
 
   if (blocker.state !== 'blocked') return null;
   return (
-    <DiscardDialog
-      onKeepEditing={blocker.reset}
-      onDiscard={() => {
+    <ConfirmDialog
+      {...wording}
+      isDestructive
+      onCancel={blocker.reset}
+      onConfirm={() => {
         blocker.proceed();
         onDiscard?.();
       }}

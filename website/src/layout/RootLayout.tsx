@@ -31,11 +31,12 @@ export function RootLayout({ signIn }: { signIn: () => Promise<boolean> }) {
       </a>
       <Sidebar />
       <main id="content" tabIndex={-1} className={styles.content}>
+        {/* First in the tab order, so that Undo does not come after a list of 800 links. */}
+        <NoticeToast />
         <ConnectionBanner />
         <Suspense>
           <Outlet />
         </Suspense>
-        <NoticeToast />
       </main>
     </div>
   );

@@ -12,8 +12,6 @@ export const reportPrinter: ReportPrinter = {
 
   async printDocument(title, html) {
     const frame = document.createElement('iframe');
-    // Without `allow-scripts`, nothing in the document can run.
-    frame.sandbox.add('allow-same-origin', 'allow-modals');
     // Firefox does not print a frame with `display: none`.
     frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
     await new Promise((resolve) => {

@@ -64,6 +64,10 @@
     text-decoration: none;
   }
 
+  p {
+    text-wrap: pretty;
+  }
+
   img {
     display: block;
   }

@@ -1,4 +1,4 @@
-import { useCatalogEditor, type CatalogTarget } from '@vitrine/client';
+import { PHOTO_NOT_UPLOADED_MESSAGE, useCatalogEditor, type CatalogTarget } from '@vitrine/client';
 import type { CatalogDoll } from '@vitrine/domain';
 import { peopleOutline } from 'ionicons/icons';
 import { Banner } from '../Banner';
@@ -25,20 +25,31 @@ export function CatalogEditDialog({ target, onSaved, onClose }: CatalogEditDialo
       editor={editor}
       size="large"
       title={wording.title}
-      saveLabel={wording.saveLabel}
+      saveLabel={photo.isRetryOffered ? 'Retry photo upload' : wording.saveLabel}
       onClose={onClose}
     >
-      <Banner icon={peopleOutline} title={wording.bannerTitle}>
-        {wording.bannerMessage}
-      </Banner>
+      {photo.isRetryOffered ? (
+        <Banner tone="danger" title={PHOTO_NOT_UPLOADED_MESSAGE}>
+          Everything else is saved.
+        </Banner>
+      ) : (
+        <Banner icon={peopleOutline} title={wording.bannerTitle}>
+          {wording.bannerMessage}
+        </Banner>
+      )}
       <div className={styles.columns}>
         <CatalogPhotoField photo={photo} />
         <FieldGrid>
           <FullWidthField>
-            <FormField {...formProps} name="title" required data-autofocus />
+            <FormField {...formProps} name="title" isRequired data-autofocus />
           </FullWidthField>
-          <SuggestingFormField {...formProps} name="brand" required />
+          <SuggestingFormField {...formProps} name="brand" isRequired />
           <SuggestingFormField {...formProps} name="line" />
+          {'status' in target && editor.isNewDoll && (
+            <FullWidthField>
+              <LikelyDuplicates control={control} status={target.status} onAdded={editor.discard} />
+            </FullWidthField>
+          )}
           <SuggestingFormField {...formProps} name="type" />
           <FormField {...formProps} name="year" inputMode="numeric" />
           <FormField {...formProps} name="edition" />
@@ -50,9 +61,6 @@ export function CatalogEditDialog({ target, onSaved, onClose }: CatalogEditDialo
           </FullWidthField>
         </FieldGrid>
       </div>
-      {'status' in target && editor.isNewDoll && (
-        <LikelyDuplicates control={control} status={target.status} onAdded={editor.discard} />
-      )}
     </EditorDialog>
   );
 }

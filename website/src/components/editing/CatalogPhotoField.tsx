@@ -30,12 +30,12 @@ export function CatalogPhotoField({ photo }: { photo: CatalogEditor['photo'] }) 
         {photo.uploadProgress !== null && (
           <ProgressBar label="Uploading photo" fraction={photo.uploadProgress} />
         )}
-        {photo.errorMessage ? (
+        {photo.errorMessage && !photo.isRetryOffered ? (
           <p role="alert">{photo.errorMessage}</p>
         ) : (
           <p>JPEG or PNG, up to 15 MB</p>
         )}
-        {photo.hasFailedUpload && (
+        {photo.hasFailedUpload && !photo.isRetryOffered && (
           <Button variant="outline" icon={refresh} onClick={() => photo.retryUpload()}>
             Retry upload
           </Button>

@@ -13,4 +13,14 @@
 
 .fullWidth {
   grid-column: 1 / -1;
+
+  &:empty {
+    display: none;
+  }
+}
+
+.wide {
+  @media (width < 600px) {
+    grid-column: 1 / -1;
+  }
 }

@@ -3,8 +3,9 @@ import { cloudOfflineOutline } from 'ionicons/icons';
 import { useState, type ReactNode } from 'react';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
+import { ConfirmDialog } from '../ConfirmDialog';
 import { Dialog } from '../Dialog';
-import { DiscardDialog, UnsavedChangesGuard } from '../UnsavedChangesGuard';
+import { DISCARD_WORDING, UnsavedChangesGuard } from '../UnsavedChangesGuard';
 import { ConflictDialog } from './ConflictDialog';
 import styles from './EditorDialog.module.css';
 
@@ -75,7 +76,12 @@ export function EditorDialog(props: EditorDialogProps) {
       )}
       {editor.hasUnsavedChanges && <UnsavedChangesGuard onDiscard={onClose} />}
       {isConfirmingDiscard && (
-        <DiscardDialog onDiscard={onClose} onKeepEditing={() => setIsConfirmingDiscard(false)} />
+        <ConfirmDialog
+          {...DISCARD_WORDING}
+          isDestructive
+          onConfirm={onClose}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
       )}
     </>
   );
@@ -88,4 +94,9 @@ export function FieldGrid({ children }: { children: ReactNode }) {
 
 export function FullWidthField({ children }: { children: ReactNode }) {
   return <div className={styles.fullWidth}>{children}</div>;
+}
+
+/** A field that spans both columns at phone widths only. */
+export function WideField({ children }: { children: ReactNode }) {
+  return <div className={styles.wide}>{children}</div>;
 }

@@ -11,7 +11,7 @@ import { Controller } from 'react-hook-form';
 import { Badge } from '../Badge';
 import { DollSummary } from '../DollSummary';
 import { SelectField } from '../Field';
-import { EditorDialog, FieldGrid, FullWidthField } from './EditorDialog';
+import { EditorDialog, FieldGrid, FullWidthField, WideField } from './EditorDialog';
 import { FormField, SuggestingFormField } from './FormField';
 
 const CONDITION_OPTIONS = [
@@ -35,20 +35,24 @@ export function PersonalDetailsDialog({ item, onClose }: { item: Item; onClose: 
         <FormField name="currentValueCents" {...moneyProps} />
         <FormField {...formProps} name="purchaseDate" type="date" />
         <FormField {...formProps} name="quantity" inputMode="numeric" />
-        <Controller
-          control={control}
-          name="condition"
-          render={({ field }) => (
-            <SelectField
-              label={FIELDS_BY_NAME.condition.label}
-              options={CONDITION_OPTIONS}
-              value={field.value}
-              onChange={field.onChange}
-              disabled={editor.isSaving}
-            />
-          )}
-        />
-        <SuggestingFormField {...formProps} name="storageLocation" />
+        <WideField>
+          <Controller
+            control={control}
+            name="condition"
+            render={({ field }) => (
+              <SelectField
+                label={FIELDS_BY_NAME.condition.label}
+                options={CONDITION_OPTIONS}
+                value={field.value}
+                onChange={field.onChange}
+                disabled={editor.isSaving}
+              />
+            )}
+          />
+        </WideField>
+        <WideField>
+          <SuggestingFormField {...formProps} name="storageLocation" />
+        </WideField>
         <FullWidthField>
           <FormField {...formProps} name="personalNotes" />
         </FullWidthField>

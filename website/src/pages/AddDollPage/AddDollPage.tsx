@@ -1,7 +1,7 @@
 import { useAddDoll, useCatalogSearch, useConnection } from '@vitrine/client';
 import type { ItemStatus } from '@vitrine/domain';
 import { addCircleOutline, searchOutline } from 'ionicons/icons';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import { Button } from '../../components/Button';
 import { CatalogEditDialog } from '../../components/editing/CatalogEditDialog';
@@ -23,19 +23,14 @@ export function AddDollPage({ status }: { status: ItemStatus }) {
   const [searchText, setSearchText] = useUrlSearchText();
   const [isCreating, setIsCreating] = useState(false);
 
+  const createButton = (
+    <Button icon={addCircleOutline} disabled={!canEditCatalog} onClick={() => setIsCreating(true)}>
+      Create new doll
+    </Button>
+  );
+
   return (
-    <Page
-      title="Add a doll"
-      actions={
-        <Button
-          icon={addCircleOutline}
-          disabled={!canEditCatalog}
-          onClick={() => setIsCreating(true)}
-        >
-          Create new doll
-        </Button>
-      }
-    >
+    <Page title="Add a doll" actions={createButton}>
       <SearchField
         label="Search the catalog"
         placeholder="Search by title, brand, year or stock number"
@@ -43,7 +38,7 @@ export function AddDollPage({ status }: { status: ItemStatus }) {
         onChange={setSearchText}
         autoFocus
       />
-      <CatalogResults searchText={searchText} />
+      <CatalogResults searchText={searchText} createButton={createButton} />
       {isCreating && (
         <CatalogEditDialog
           target={{ status, title: searchText.trim() }}
@@ -55,7 +50,13 @@ export function AddDollPage({ status }: { status: ItemStatus }) {
   );
 }
 
-function CatalogResults({ searchText }: { searchText: string }) {
+function CatalogResults({
+  searchText,
+  createButton,
+}: {
+  searchText: string;
+  createButton: ReactNode;
+}) {
   const search = useCatalogSearch(searchText);
   const addition = useAddDoll();
 
@@ -70,8 +71,10 @@ function CatalogResults({ searchText }: { searchText: string }) {
       <EmptyState
         icon={searchOutline}
         title="Not in the catalog yet"
-        message="Try fewer words, or choose Create new doll to add it for every collector."
-      />
+        message="Try fewer words, or create this doll for every collector."
+      >
+        {createButton}
+      </EmptyState>
     );
   }
   return (

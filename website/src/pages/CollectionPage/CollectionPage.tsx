@@ -1,4 +1,10 @@
-import { useCollectionStatus, useItems, useSession, useVisibleItems } from '@vitrine/client';
+import {
+  useCollectionStatus,
+  useHasPack,
+  useItems,
+  useSession,
+  useVisibleItems,
+} from '@vitrine/client';
 import {
   formatVisibleCount,
   getNoMatchWording,
@@ -6,10 +12,11 @@ import {
   type ItemStatus,
   type ViewMode,
 } from '@vitrine/domain';
-import { add, searchOutline } from 'ionicons/icons';
+import { add, documentTextOutline, searchOutline } from 'ionicons/icons';
 import { Button, ButtonLink } from '../../components/Button';
 import { EmptyListState } from '../../components/EmptyListState';
 import { EmptyState, LoadFailureState } from '../../components/EmptyState';
+import { InsuranceReportButton } from '../../components/InsuranceReportButton';
 import { PageHeader } from '../../components/Page';
 import { Skeleton } from '../../components/Skeleton';
 import { createAddDollUrl } from '../../navigation/urls';
@@ -28,6 +35,7 @@ export function CollectionPage({ status }: { status: ItemStatus }) {
   const { query, viewMode, dollId, setSearchText, updateState } = useListState(status);
   const totalCount = useItems(status).length;
   const items = useVisibleItems(status, query);
+  const hasExportPack = useHasPack('export');
   const isReady = collectionStatus === 'ready';
   const hasDolls = isReady && totalCount > 0;
 
@@ -93,9 +101,20 @@ export function CollectionPage({ status }: { status: ItemStatus }) {
             subtitle={hasDolls ? formatVisibleCount(items.length, totalCount) : undefined}
             actions={
               hasDolls && (
-                <ButtonLink icon={add} to={createAddDollUrl(status)}>
-                  Add a doll
-                </ButtonLink>
+                <>
+                  {status === 'owned' && hasExportPack && (
+                    <InsuranceReportButton
+                      query={query}
+                      icon={documentTextOutline}
+                      aria-label="Insurance report"
+                      title="Insurance report"
+                      data-shape="round"
+                    />
+                  )}
+                  <ButtonLink icon={add} to={createAddDollUrl(status)}>
+                    Add a doll
+                  </ButtonLink>
+                </>
               )
             }
           />

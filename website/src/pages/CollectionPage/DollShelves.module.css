@@ -63,14 +63,19 @@
     -webkit-line-clamp: 2;
   }
 
-  span {
-    display: block;
-    margin-top: var(--space-xxs);
-    overflow: hidden;
+  p {
+    display: flex;
+    justify-content: center;
+    margin: var(--space-xxs) var(--space-xxs) 0;
     color: var(--color-text-secondary);
     font: var(--font-caption);
+    white-space: pre;
+  }
+
+  /* A long brand is shortened, so that the year stays visible. */
+  span {
+    overflow: hidden;
     text-overflow: ellipsis;
-    white-space: nowrap;
   }
 }
 

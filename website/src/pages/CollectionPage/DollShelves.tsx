@@ -1,4 +1,4 @@
-import { formatBrandAndYear, getCoverImageKey, type Item } from '@vitrine/domain';
+import { getCoverImageKey, type Item } from '@vitrine/domain';
 import { spacing } from '@vitrine/theme';
 import { memo } from 'react';
 import { DollPhoto } from '../../components/DollPhoto';
@@ -60,11 +60,14 @@ const DollTile = memo(function DollTile({ item, isOpen }: { item: Item; isOpen: 
         </div>
         <div className={styles.caption}>
           <strong>{doll.title}</strong>
-          <span>{formatBrandAndYear(doll)}</span>
+          <p>
+            <span>{doll.brand}</span>
+            {doll.year !== null && ` · ${doll.year}`}
+          </p>
         </div>
         {item.quantity > 1 && <span className={styles.quantity}>×{item.quantity}</span>}
       </DollLink>
-      {item.status === 'wishlist' && <GotItButton item={item} />}
+      {item.status === 'wishlist' && <GotItButton item={item} variant="outline" />}
     </>
   );
 });

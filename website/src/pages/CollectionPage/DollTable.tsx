@@ -138,7 +138,7 @@ const DollCells = memo(function DollCells({ item, columns, isOpen }: DollCellsPr
       })}
       {item.status === 'wishlist' && (
         <td className={styles.action}>
-          <GotItButton item={item} />
+          <GotItButton item={item} variant="secondary" />
         </td>
       )}
     </>

@@ -1,15 +1,15 @@
 import { useConnection } from '@vitrine/client';
 import type { Item } from '@vitrine/domain';
 import { checkmark } from 'ionicons/icons';
-import { Button } from '../../components/Button';
+import { Button, type ButtonProps } from '../../components/Button';
 import { useItemMutations } from './useItemMutations';
 
-export function GotItButton({ item }: { item: Item }) {
+export function GotItButton({ item, variant }: { item: Item; variant: ButtonProps['variant'] }) {
   const { canEditItems } = useConnection();
   const { move } = useItemMutations(item);
   return (
     <Button
-      variant="secondary"
+      variant={variant}
       icon={checkmark}
       aria-label={`Got it: ${item.catalogDoll.title}`}
       disabled={!canEditItems}

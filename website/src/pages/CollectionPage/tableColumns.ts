@@ -6,7 +6,7 @@ export interface TableColumn {
   isNumeric: boolean;
 }
 
-const MIN_TITLE_WIDTH_REM = 15;
+const MIN_TITLE_WIDTH_REM = 17.5;
 
 /** The columns after the title, in the order in which they earn space. */
 const COLUMN_PRIORITIES: readonly FieldName[] = [

@@ -1,17 +1,29 @@
 .cards {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(100%, 21rem), 1fr));
+  grid-template-columns: repeat(var(--column-count, 1), minmax(0, 1fr));
   gap: var(--space-lg);
+
+  @media (width >= 720px) {
+    --column-count: 2;
+
+    > :last-child:nth-child(odd) {
+      grid-column: span 2;
+    }
+  }
+
+  @media (width >= 1380px) {
+    --column-count: 3;
+
+    > :first-child {
+      grid-column: span 2;
+    }
+  }
 }
 
 .overview {
   display: grid;
   grid-template: 1fr auto / 100%;
   gap: inherit;
-
-  @media (width >= 1380px) {
-    grid-column: span 2;
-  }
 }
 
 .filterLink {

@@ -38,11 +38,11 @@
 
 .photos {
   display: grid;
-  margin-inline: 10cqw;
+  margin: 0 10cqw 3cqw;
 
   div {
     grid-area: 1 / 1;
-    width: 14cqw;
+    width: 13cqw;
     border: 0.45cqw solid var(--color-surface);
     border-radius: 1.8cqw;
     background: var(--color-surface);

@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useCollectionExport, useHasPack } from '@vitrine/client';
-import { downloadOutline } from 'ionicons/icons';
+import { DEFAULT_ITEM_QUERY } from '@vitrine/domain';
+import { documentTextOutline, downloadOutline } from 'ionicons/icons';
 import { Button } from '../../components/Button';
+import { InsuranceReportButton } from '../../components/InsuranceReportButton';
 import { LockedPackBadge } from '../../components/LockedPackBadge';
 import { SettingRow } from '../../components/SettingRow';
 import { downloadFile } from '../../services/downloadFile';
@@ -29,6 +31,17 @@ export function ExportRows() {
           >
             Download CSV
           </Button>
+        ) : (
+          <LockedPackBadge product="export" />
+        )}
+      </SettingRow>
+      <SettingRow
+        icon={documentTextOutline}
+        title="Insurance report"
+        description="A PDF with photos and values"
+      >
+        {hasExportPack ? (
+          <InsuranceReportButton query={DEFAULT_ITEM_QUERY}>Create report</InsuranceReportButton>
         ) : (
           <LockedPackBadge product="export" />
         )}

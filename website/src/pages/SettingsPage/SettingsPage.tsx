@@ -8,12 +8,14 @@ import { IgnoreArticlesRow } from '../../components/IgnoreArticlesRow';
 import { Page } from '../../components/Page';
 import { SettingRow } from '../../components/SettingRow';
 import { AccountCard } from './AccountCard';
+import { DeleteAccountCard } from './DeleteAccountCard';
 import { ExportRows } from './ExportRows';
 import { ThemeCard } from './ThemeCard';
 
 export function SettingsPage() {
   return (
     <Page title="Settings" width="narrow">
+      <AccountCard />
       <ThemeCard />
       <Card title="Display">
         <CurrencyRow />
@@ -31,7 +33,7 @@ export function SettingsPage() {
         </SettingRow>
         <ExportRows />
       </Card>
-      <AccountCard />
+      <DeleteAccountCard />
     </Page>
   );
 }

@@ -1,6 +1,7 @@
 import { useConnection } from '@vitrine/client';
 import type { Item } from '@vitrine/domain';
 import { checkmark, heartOutline, trashOutline } from 'ionicons/icons';
+import { useEffect, useEffectEvent } from 'react';
 import { Button } from '../../../components/Button';
 import { useItemMutations } from '../useItemMutations';
 import styles from './DollPanel.module.css';
@@ -17,9 +18,16 @@ const MOVES = {
 
 export function DollActions({ item, onSaved }: { item: Item; onSaved: () => void }) {
   const { canEditItems } = useConnection();
-  const { move, remove } = useItemMutations(item, onSaved);
+  const { move, remove, isSaved } = useItemMutations(item);
   const { status, label, ...appearance } = MOVES[item.status];
 
+  // An effect, not a mutation callback: a slow save must not close a panel opened since.
+  const reportSaved = useEffectEvent(onSaved);
+  useEffect(() => {
+    if (isSaved) reportSaved();
+  }, [isSaved]);
+
+  if (item.removedAt !== null) return null;
   return (
     <div className={styles.actions}>
       <Button

@@ -59,7 +59,7 @@ export function DollPanel({ dollId, onClose }: { dollId: string; onClose: () => 
           />
         )}
       </div>
-      {isListed && <DollActions item={item} onSaved={onClose} />}
+      {item && <DollActions item={item} onSaved={onClose} />}
       {/* A form stays open when another device removes the doll, so that no input is lost. */}
       {item && dialogName === 'personal' && (
         <PersonalDetailsDialog item={item} onClose={closeDialog} />

@@ -8,7 +8,7 @@ import {
   starOutline,
   trashOutline,
 } from 'ionicons/icons';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Button, IconButton } from '../../../components/Button';
 import { Modal } from '../../../components/Modal';
 import styles from './PhotoViewer.module.css';
@@ -24,14 +24,19 @@ interface PhotoViewerProps {
 export function PhotoViewer({ item, initialKey, onClose }: PhotoViewerProps) {
   const { title, imageKey: catalogKey } = item.catalogDoll;
   const imageKeys = [catalogKey, ...item.photoKeys].filter((key) => key !== null);
-  const [requestedIndex, setRequestedIndex] = useState(imageKeys.indexOf(initialKey));
-  const index = Math.min(requestedIndex, imageKeys.length - 1);
-  const imageKey = imageKeys[index];
-  if (imageKey === undefined) return null;
+  const [imageKey, setImageKey] = useState(initialKey);
+  const index = imageKeys.indexOf(imageKey);
+
+  // The photo was removed, here or on another device.
+  const isRemoved = index < 0;
+  useEffect(() => {
+    if (isRemoved) onClose();
+  }, [isRemoved, onClose]);
+  if (isRemoved) return null;
 
   const sourceLabel = imageKey === catalogKey ? 'Catalog photo' : 'My photo';
   const stepIndex = (step: number) =>
-    setRequestedIndex((index + step + imageKeys.length) % imageKeys.length);
+    setImageKey(imageKeys.at((index + step) % imageKeys.length) ?? imageKey);
 
   return (
     <Modal className={styles.viewer} aria-label={`Photos of ${title}`} onClose={onClose}>
@@ -53,9 +58,7 @@ export function PhotoViewer({ item, initialKey, onClose }: PhotoViewerProps) {
         {imageKeys.length > 1 && (
           <IconButton icon={chevronBack} label="Previous photo" onClick={() => stepIndex(-1)} />
         )}
-        {imageKey !== catalogKey && (
-          <PersonalPhotoActions item={item} photoKey={imageKey} onRemoved={onClose} />
-        )}
+        {imageKey !== catalogKey && <PersonalPhotoActions item={item} photoKey={imageKey} />}
         {imageKeys.length > 1 && (
           <IconButton icon={chevronForward} label="Next photo" onClick={() => stepIndex(1)} />
         )}
@@ -64,21 +67,10 @@ export function PhotoViewer({ item, initialKey, onClose }: PhotoViewerProps) {
   );
 }
 
-interface PersonalPhotoActionsProps {
-  item: Item;
-  photoKey: string;
-  onRemoved: () => void;
-}
-
-function PersonalPhotoActions({ item, photoKey, onRemoved }: PersonalPhotoActionsProps) {
+function PersonalPhotoActions({ item, photoKey }: { item: Item; photoKey: string }) {
   const { canEditItems } = useConnection();
   const { setCoverPhoto, removePhoto } = usePersonalPhotos(item);
   const isCover = photoKey === item.coverPhotoKey;
-
-  async function handleRemove() {
-    const { savedEdits } = await removePhoto(photoKey);
-    if (savedEdits.length > 0) onRemoved();
-  }
 
   return (
     <>
@@ -95,7 +87,7 @@ function PersonalPhotoActions({ item, photoKey, onRemoved }: PersonalPhotoAction
         icon={trashOutline}
         label="Remove photo"
         disabled={!canEditItems}
-        onClick={handleRemove}
+        onClick={() => removePhoto(photoKey)}
       />
     </>
   );
