@@ -109,6 +109,8 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Close');
       await scrollToEnd(page);
       await capture('scrolled');
+      await pressButton(page, 'Delete account');
+      await capture('delete-account');
     },
   },
   {
@@ -136,6 +138,7 @@ export const scenarios: Scenario[] = [
         .getByRole('button', { name: /^Got it/ })
         .first()
         .click();
+      await pressButton(page, 'Dismiss');
       await page.getByRole('tab', { name: 'Settings' }).click();
       await capture('pending');
       await page.getByRole('switch', { name: 'Offline mode' }).click();

@@ -11,7 +11,7 @@ export function useIsSynced(): boolean {
   return usePendingEditCount() === 0 && isOnline;
 }
 
-/** Returns text such as "Synced just now" or "Synced 2 hours ago". */
+/** Returns text such as "Synced just now" or "Last synced 2 hours ago". */
 export function useSyncLabel(): string {
   const { lastSyncedAt } = useConnection();
   const isSynced = useIsSynced();
@@ -22,5 +22,5 @@ export function useSyncLabel(): string {
   }, []);
 
   // While online the listeners keep the data current, however old the last load is.
-  return formatLastSynced(isSynced ? now : lastSyncedAt, now);
+  return isSynced ? 'Synced just now' : formatLastSynced(lastSyncedAt, now);
 }

@@ -7,11 +7,11 @@ const UNITS = [
   { name: 'minute', durationMs: MINUTE_MS },
 ];
 
-/** Returns text such as "Synced 5 minutes ago". Both times are epoch milliseconds. */
+/** Returns text such as "Last synced 5 minutes ago". Both times are epoch milliseconds. */
 export function formatLastSynced(lastSyncedAt: number | null, now: number): string {
   if (lastSyncedAt === null) return 'Not synced yet';
   const elapsedMs = now - lastSyncedAt;
   const unit = UNITS.find(({ durationMs }) => elapsedMs >= durationMs);
-  if (unit === undefined) return 'Synced just now';
-  return `Synced ${formatCount(Math.floor(elapsedMs / unit.durationMs), unit.name)} ago`;
+  if (unit === undefined) return 'Last synced just now';
+  return `Last synced ${formatCount(Math.floor(elapsedMs / unit.durationMs), unit.name)} ago`;
 }
