@@ -1,5 +1,5 @@
 import { radii, sizes, spacing, type Theme } from '@vitrine/theme';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStyles } from '../context/ThemeContext';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -47,9 +47,11 @@ export function Chip({
         {label}
       </Text>
       {count !== undefined && (
-        <Text variant="footnote" color={isSelected ? 'onPrimary' : 'textSecondary'}>
-          {count.toLocaleString('en-US')}
-        </Text>
+        <View style={styles.count}>
+          <Text variant="captionStrong" color="textSecondary">
+            {count.toLocaleString('en-US')}
+          </Text>
+        </View>
       )}
       {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
     </Touchable>
@@ -74,5 +76,14 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.surface,
     },
     selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+    count: {
+      minWidth: 20,
+      alignItems: 'center',
+      marginRight: -spacing.xs,
+      paddingHorizontal: spacing.xs + spacing.xxs,
+      paddingVertical: 3,
+      borderRadius: radii.pill,
+      backgroundColor: colors.surfaceMuted,
+    },
     label: { flexShrink: 1 },
   });

@@ -1,7 +1,7 @@
-import { useImageUri } from '@vitrine/client';
+import { useConnection, useImageUri } from '@vitrine/client';
 import type { CatalogFields, ImageVariant } from '@vitrine/domain';
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../context/ThemeContext';
@@ -59,8 +59,19 @@ export function DollPhoto({
       ) : (
         <DollPlaceholder doll={doll} label={hasLabel ? label : undefined} />
       )}
+      {failedUris.length > 0 && <ReconnectListener onReconnect={() => setFailedUris([])} />}
     </View>
   );
+}
+
+/** A component, so that only the photos that failed to load subscribe to the connection. */
+function ReconnectListener({ onReconnect }: { onReconnect: () => void }) {
+  const { isOffline } = useConnection();
+  const handleReconnect = useEffectEvent(onReconnect);
+  useEffect(() => {
+    if (isOffline) return () => handleReconnect();
+  }, [isOffline]);
+  return null;
 }
 
 const styles = StyleSheet.create({

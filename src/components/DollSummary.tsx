@@ -30,7 +30,7 @@ export function DollSummary({
         <Text variant="dollTitle" align="left" numberOfLines={2}>
           {doll.title}
         </Text>
-        <Text variant="footnote" color="textSecondary" align="left" numberOfLines={1}>
+        <Text variant="footnote" color="textSecondary" align="left" numberOfLines={2}>
           {formatBrandAndYear(doll)}
         </Text>
         {children}

@@ -7,6 +7,7 @@ import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../context/ThemeContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsSheetOpen } from '../store/sheetStore';
 import { useToastHeight } from '../store/toastStore';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -35,13 +36,20 @@ export function NoticeToast() {
 function Toast({ notice, onDismiss }: { notice: Notice; onDismiss: () => void }) {
   const { message, tone, action } = notice;
   const styles = useStyles(createStyles);
-  const bottomInset = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  const insets = useSafeAreaInsets();
+  const bottomInset = Math.max(insets.bottom, spacing.md);
+  // At the bottom, the toast would cover a sheet's buttons.
+  const isAtTop = useIsSheetOpen();
+  const position = isAtTop
+    ? { top: insets.top + spacing.sm }
+    : { bottom: bottomInset + BOTTOM_BAR_CLEARANCE };
   useEffect(() => () => useToastHeight.setState(0), []);
 
   return (
     <KeyboardStickyView
+      enabled={!isAtTop}
       offset={{ opened: bottomInset - spacing.md }}
-      style={[styles.container, { bottom: bottomInset + BOTTOM_BAR_CLEARANCE }]}
+      style={[styles.container, position]}
     >
       <Animated.View
         role={tone === 'error' ? 'alert' : 'status'}

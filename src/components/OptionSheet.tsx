@@ -41,7 +41,7 @@ export function OptionSheet<Value>({
             icon={option.icon}
             isDestructive={option.isDestructive}
             isChecked={isMenu ? undefined : option.value === value}
-            trailing={isMenu ? undefined : <CheckMark isChecked={option.value === value} />}
+            trailing={!isMenu && <CheckMark isChecked={option.value === value} />}
             onPress={() => {
               sheetProps.onClose();
               onSelect(option.value);

@@ -10,13 +10,14 @@ import { MAX_FONT_SCALE } from './Text';
 interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
-  /** Also the accessibility label. */
   placeholder: string;
+  /** Defaults to `placeholder`. */
+  accessibilityLabel?: string;
   autoFocus?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function SearchField({ style, ...inputProps }: SearchFieldProps) {
+export function SearchField({ style, accessibilityLabel, ...inputProps }: SearchFieldProps) {
   const { colors, isDark } = useTheme();
   const inputStyles = useStyles(createInputStyles);
   const [isFocused, setIsFocused] = useState(false);
@@ -25,7 +26,7 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps) {
       <Icon name="search-outline" size={19} color="textSecondary" />
       <TextInput
         role="searchbox"
-        aria-label={inputProps.placeholder}
+        aria-label={accessibilityLabel ?? inputProps.placeholder}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

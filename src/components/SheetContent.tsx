@@ -1,12 +1,16 @@
 import { radii, sizes, spacing, type Theme } from '@vitrine/theme';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { noop } from 'es-toolkit';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../context/ThemeContext';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+/** Keeps the row above a focused input, such as its label, in view. */
+const INPUT_TOP_MARGIN = sizes.input + spacing.lg;
 
 export interface SheetContentProps {
   title: string;
@@ -30,6 +34,23 @@ export function SheetContent({
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const paddingBottom = Math.max(isKeyboardVisible ? 0 : insets.bottom, spacing.lg);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const bodyRef = useRef<View>(null);
+
+  /** The keyboard shrinks the scroll view, which can leave the focused input outside it. */
+  function revealFocusedInput() {
+    if (!isKeyboardVisible || bodyRef.current === null) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      bodyRef.current,
+      (_left, top) =>
+        scrollViewRef.current?.scrollTo({
+          y: Math.max(0, top - INPUT_TOP_MARGIN),
+          animated: false,
+        }),
+      noop, // The input is in another sheet.
+    );
+  }
+
   return (
     <View role="dialog" aria-label={title} style={[styles.content, { paddingBottom }]}>
       <View style={styles.handle} />
@@ -53,12 +74,15 @@ export function SheetContent({
         />
       </View>
       <ScrollView
+        ref={scrollViewRef}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
-        contentContainerStyle={styles.body}
+        onLayout={revealFocusedInput}
       >
-        {children}
+        <View ref={bodyRef} collapsable={false} style={styles.body}>
+          {children}
+        </View>
       </ScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>

@@ -1,36 +1,37 @@
+import { meanBy } from 'es-toolkit';
 import type { AccelerationSample } from '../services/types';
 
-/** In g, gravity included. A brisk walk with the phone in hand peaks near 1.6 g. */
-const MIN_PEAK_MAGNITUDE = 1.7;
 const WINDOW_MS = 1000;
-const MIN_PEAK_COUNT = 3;
-/** Footsteps and knocks are short peaks between long calm stretches; shaking is sustained. */
-const MIN_PEAK_FRACTION = 1 / 3;
-const MIN_DURATION_MS = 300;
-const COOLDOWN_MS = 1500;
+const MAX_SAMPLE_INTERVAL_MS = 200;
+/** In g, gravity included. At rest the root mean square is 1, and about 1.2 on a brisk walk. */
+const MIN_RMS_MAGNITUDE = 1.6;
+/** Limits the weight of one hard knock, such as the phone landing on a table. */
+const MAX_SAMPLE_MAGNITUDE = 2.5;
+const COOLDOWN_MS = 2000;
+
+function getSquaredMagnitude({ x, y, z }: AccelerationSample): number {
+  return Math.min(Math.hypot(x, y, z), MAX_SAMPLE_MAGNITUDE) ** 2;
+}
 
 /**
- * Returns a function that takes each sample and reports whether it completes a shake. It counts
- * magnitudes instead of changes of direction, which alias at the 5 Hz that Android may deliver.
+ * Returns a function that takes each sample and reports whether it completes a shake. It measures
+ * sustained energy instead of changes of direction, which alias at the 5 Hz of some Android phones.
  */
 export function createShakeDetector(): (sample: AccelerationSample) => boolean {
   let recentSamples: AccelerationSample[] = [];
-  let cooldownEndMs = -Infinity;
+  let readyAtMs: number | undefined;
 
   return (sample) => {
     const { timestampMs } = sample;
-    if (timestampMs < cooldownEndMs) return false;
-
     recentSamples = [...recentSamples, sample].filter(
       (recentSample) => timestampMs - recentSample.timestampMs < WINDOW_MS,
     );
-    const peakTimes = recentSamples
-      .filter(({ x, y, z }) => Math.hypot(x, y, z) > MIN_PEAK_MAGNITUDE)
-      .map((peak) => peak.timestampMs);
-    const isShake =
-      peakTimes.length >= Math.max(MIN_PEAK_COUNT, recentSamples.length * MIN_PEAK_FRACTION) &&
-      Math.max(...peakTimes) - Math.min(...peakTimes) >= MIN_DURATION_MS;
-    if (isShake) cooldownEndMs = timestampMs + COOLDOWN_MS;
+    // Until the first window is full, a single footstep would dominate the mean.
+    readyAtMs ??= timestampMs + WINDOW_MS - MAX_SAMPLE_INTERVAL_MS;
+    if (timestampMs < readyAtMs) return false;
+
+    const isShake = Math.sqrt(meanBy(recentSamples, getSquaredMagnitude)) >= MIN_RMS_MAGNITUDE;
+    if (isShake) readyAtMs = timestampMs + COOLDOWN_MS;
     return isShake;
   };
 }

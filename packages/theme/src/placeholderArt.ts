@@ -7,7 +7,7 @@ export const PLACEHOLDER_TINTS = [
   '#C9527F',
   '#D4645A',
   '#D08A45',
-  '#B89B3A',
+  '#C9A23F',
   '#6F9A58',
   '#3F9A8C',
   '#4A8BC0',
@@ -50,13 +50,16 @@ export function getPlaceholderArt(
 ): PlaceholderArt {
   const titleHash = hashText(title);
   const tintIndex = hashText(brand.toLowerCase()) + (titleHash % TINT_COUNT_PER_BRAND);
-  const tint = getCyclicElement(PLACEHOLDER_TINTS, tintIndex);
+  // The shelf's colour mutes the tint towards the theme.
+  const tint = mixColors(getCyclicElement(PLACEHOLDER_TINTS, tintIndex), colors.shelfEdge, 0.15);
   return {
     topColor: mixColors(colors.surface, tint, 0.18),
-    bottomColor: mixColors(colors.surface, tint, 0.3),
+    bottomColor: mixColors(colors.surface, tint, isDark ? 0.24 : 0.3),
     archColor: mixColors(colors.surface, tint, isDark ? 0.1 : 0.07),
-    lineColor: mixColors(colors.surface, tint, 0.55),
-    figureColor: mixColors(colors.surface, tint, 0.72),
+    lineColor: mixColors(colors.surface, tint, isDark ? 0.8 : 0.55),
+    figureColor: isDark
+      ? mixColors(tint, colors.text, 0.35)
+      : mixColors(colors.surface, tint, 0.72),
     labelColor: mixColors(colors.text, tint, 0.3),
     silhouettePath: getCyclicElement(SILHOUETTES, titleHash),
   };

@@ -2,11 +2,11 @@ import { useProfile, useSession } from '@vitrine/client';
 import { formatVisibleCount, LIST_WORDING, type ItemStatus, type ViewMode } from '@vitrine/domain';
 import { sizes, spacing } from '@vitrine/theme';
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useBrowseActions, useBrowseQuery } from '../../store/browseStore';
 import { ActiveFilterChips } from '../ActiveFilterChips';
 import { Chip } from '../Chip';
-import { usePageGutter, useScreenWidth } from '../ContentColumn';
+import { MAX_NARROW_WIDTH, usePageGutter, useScreenWidth } from '../ContentColumn';
 import { FilterSortSheet } from '../FilterSortSheet';
 import { SearchField } from '../SearchField';
 import { SegmentedControl, type Segment } from '../SegmentedControl';
@@ -33,7 +33,10 @@ export const BrowseControls = memo(function BrowseControls({
   const { setSearchText } = useBrowseActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const paddingHorizontal = usePageGutter();
-  const isSingleRow = useScreenWidth() > sizes.contentMaxWidth;
+  const scaledWidth = useScreenWidth() / useWindowDimensions().fontScale;
+  const isSingleRow = scaledWidth > sizes.contentMaxWidth;
+  const isNarrow = scaledWidth <= MAX_NARROW_WIDTH;
+  const { searchPlaceholder } = LIST_WORDING[status];
 
   return (
     <View style={styles.controls}>
@@ -41,7 +44,8 @@ export const BrowseControls = memo(function BrowseControls({
         <View style={[styles.row, isSingleRow && styles.fill]}>
           <SearchField
             value={searchText}
-            placeholder={LIST_WORDING[status].searchPlaceholder}
+            accessibilityLabel={searchPlaceholder}
+            placeholder={isNarrow ? 'Search' : searchPlaceholder}
             style={styles.fill}
             onChangeText={(text) => setSearchText(status, text)}
           />

@@ -1,7 +1,7 @@
 import { CONDITION_LABELS, getCoverImageKey, type Item } from '@vitrine/domain';
 import { radii, spacing, type Theme } from '@vitrine/theme';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStyles } from '../../context/ThemeContext';
 import { Badge } from '../Badge';
 import { CheckMark } from '../CheckMark';
@@ -11,6 +11,9 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { GotItButton } from './GotItButton';
 import { useItemPress } from './useItemPress';
+
+/** With larger text, "Got it" beside the title would leave it no room. */
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 interface DollRowProps {
   item: Item;
@@ -22,11 +25,19 @@ interface DollRowProps {
 export const DollRow = memo(function DollRow({ item, isFirst, isLast }: DollRowProps) {
   const styles = useStyles(createStyles);
   const { isSelecting, isSelected, pressProps } = useItemPress(item);
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
   const isOwned = item.status === 'owned';
   const chevron = isOwned && <Icon name="chevron-forward" size={18} color="textSecondary" />;
   return (
-    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
-      <Touchable {...pressProps} style={styles.target}>
+    <View
+      style={[
+        styles.row,
+        !isStacked && styles.inlineRow,
+        isFirst && styles.firstRow,
+        isLast && styles.lastRow,
+      ]}
+    >
+      <Touchable {...pressProps} style={[styles.target, !isStacked && styles.inlineTarget]}>
         <DollSummary
           doll={item.catalogDoll}
           imageKey={getCoverImageKey(item)}
@@ -35,7 +46,9 @@ export const DollRow = memo(function DollRow({ item, isFirst, isLast }: DollRowP
           {isOwned ? <OwnedDetails item={item} /> : <WishlistDetails item={item} />}
         </DollSummary>
       </Touchable>
-      {!isOwned && !isSelecting && <GotItButton item={item} />}
+      {!isOwned && !isSelecting && (
+        <GotItButton item={item} style={isStacked && styles.stackedButton} />
+      )}
       {!isLast && <View style={styles.divider} />}
     </View>
   );
@@ -66,28 +79,29 @@ const ROW_PADDING = spacing.md + spacing.xxs;
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     row: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.sm,
       paddingHorizontal: ROW_PADDING,
+      // FlashList can position rows up to a point apart; the overlap covers that gap.
+      marginBottom: -1,
+      paddingBottom: 1,
       backgroundColor: colors.surface,
     },
+    inlineRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    inlineTarget: { flex: 1 },
+    stackedButton: { marginBottom: spacing.md },
     firstRow: {
-      paddingTop: spacing.xs,
       borderTopLeftRadius: radii.card,
       borderTopRightRadius: radii.card,
     },
     lastRow: {
-      paddingBottom: spacing.xs,
       borderBottomLeftRadius: radii.card,
       borderBottomRightRadius: radii.card,
     },
-    target: { flex: 1, paddingVertical: spacing.sm + spacing.xxs },
+    target: { paddingVertical: spacing.sm + spacing.xxs },
     divider: {
       position: 'absolute',
       left: ROW_PADDING,
       right: ROW_PADDING,
-      bottom: 0,
+      bottom: 1,
       height: 1,
       backgroundColor: colors.border,
     },

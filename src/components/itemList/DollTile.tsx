@@ -47,7 +47,13 @@ export const DollTile = memo(function DollTile({ item, layout }: DollTileProps) 
           <Text variant="dollCaption" align="center" numberOfLines={2}>
             {doll.title}
           </Text>
-          <Text variant="caption" color="textSecondary" align="center" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
             {formatBrandAndYear(doll)}
           </Text>
         </View>
@@ -80,5 +86,10 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.surface,
     },
     caption: { marginTop: CAPTION_OFFSET, paddingHorizontal: spacing.xxs },
-    gotItButton: { marginHorizontal: TILE_GAP / 2, marginVertical: spacing.xs },
+    gotItButton: {
+      marginHorizontal: TILE_GAP / 2,
+      marginVertical: spacing.xs,
+      backgroundColor: colors.surface,
+      boxShadow: getBoxShadow('small'),
+    },
   });

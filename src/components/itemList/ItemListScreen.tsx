@@ -76,7 +76,7 @@ function PopulatedList({
       ) : (
         <ScreenHeader title={LIST_WORDING[status].title} style={padding}>
           <IconButton
-            icon="phone-landscape-outline"
+            icon="images-outline"
             label="Coverflow"
             onPress={() => navigation.navigate('Coverflow', { status })}
           />

@@ -62,7 +62,7 @@ function ShelvesSkeleton() {
 const styles = StyleSheet.create({
   clipped: { flex: 1, overflow: 'hidden' },
   controls: { gap: spacing.sm + spacing.xxs, paddingBottom: spacing.sm + spacing.xxs },
-  shelves: { flex: 1, paddingTop: spacing.xs },
+  shelves: { flex: 1 },
   tile: { marginHorizontal: TILE_GAP / 2 },
   caption: { alignItems: 'center', gap: spacing.xs, marginTop: CAPTION_OFFSET },
 });

@@ -1,5 +1,4 @@
 import type { Item } from '@vitrine/domain';
-import { spacing } from '@vitrine/theme';
 import { chunk } from 'es-toolkit';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -42,5 +41,5 @@ export function LibraryView({ items, layout, ...scrollProps }: LibraryViewProps)
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.xs, paddingBottom: LIST_BOTTOM_PADDING },
+  content: { paddingBottom: LIST_BOTTOM_PADDING },
 });

@@ -13,6 +13,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../context/ThemeContext';
+import { useSideInsetBleed } from '../../hooks/useSideInsetBleed';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { OptionSheet } from '../OptionSheet';
 import { ProgressBar } from '../ProgressBar';
@@ -32,6 +33,7 @@ const CONDITION_OPTIONS = [
 export function SelectionBar({ status, items }: { status: ItemStatus; items: readonly Item[] }) {
   const styles = useStyles(createStyles);
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  const sideInsetBleed = useSideInsetBleed();
   const { canEditItems } = useConnection();
   const { moveItems, removeItems, setItemFields } = useItemActions();
   const selectedItems = useSelectedItems(items);
@@ -62,7 +64,7 @@ export function SelectionBar({ status, items }: { status: ItemStatus; items: rea
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom }]}>
+    <View style={[styles.bar, sideInsetBleed, { paddingBottom }]}>
       {progress ? (
         <SavingProgress {...progress} />
       ) : (
@@ -139,20 +141,24 @@ const createStyles = ({ colors }: Theme) =>
       alignItems: 'center',
       marginTop: -radii.sheet,
       paddingTop: spacing.md + spacing.xxs,
-      paddingHorizontal: spacing.sm,
       borderTopLeftRadius: radii.sheet,
       borderTopRightRadius: radii.sheet,
       borderTopWidth: 1,
       borderTopColor: colors.border,
       backgroundColor: colors.surface,
     },
-    actions: { width: '100%', maxWidth: sizes.sheetMaxWidth, flexDirection: 'row' },
+    actions: {
+      width: '100%',
+      maxWidth: sizes.sheetMaxWidth,
+      flexDirection: 'row',
+      paddingHorizontal: spacing.sm,
+    },
     progress: {
       width: '100%',
       maxWidth: sizes.sheetMaxWidth,
       minHeight: 64,
       justifyContent: 'center',
       gap: spacing.sm,
-      paddingHorizontal: spacing.md,
+      paddingHorizontal: sizes.pageGutter,
     },
   });

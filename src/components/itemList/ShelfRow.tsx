@@ -6,7 +6,7 @@ import { TILE_GAP, type LibraryLayout } from './useLibraryLayout';
 
 /** How far a photo overlaps the shelf's top face. */
 export const SHELF_OVERLAP = 6;
-const ROW_TOP_PADDING = spacing.sm + spacing.xxs;
+const ROW_TOP_PADDING = spacing.md + spacing.xxs;
 
 /** A shelf with tiles standing on it. Their captions hang below. */
 export function ShelfRow({ layout, children }: PropsWithChildren<{ layout: LibraryLayout }>) {

@@ -4,6 +4,7 @@ import { memo, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Defs, Pattern, Rect } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
+import { useSideInsetBleed } from '../../hooks/useSideInsetBleed';
 
 const STRIPE_WIDTH = 13;
 
@@ -11,6 +12,7 @@ const STRIPE_WIDTH = 13;
 export const Wall = memo(function Wall() {
   const { colors } = useTheme();
   const patternId = useId();
+  const { marginLeft, marginRight } = useSideInsetBleed();
   return (
     <LinearGradient
       aria-hidden
@@ -18,7 +20,10 @@ export const Wall = memo(function Wall() {
         mixColors(colors.background, colors.shelfEdge, tintOpacity.wallTop),
         mixColors(colors.background, colors.shelfEdge, tintOpacity.wallBottom),
       ]}
-      style={[StyleSheet.absoluteFill, { borderTopWidth: 1, borderTopColor: colors.border }]}
+      style={[
+        StyleSheet.absoluteFill,
+        { marginLeft, marginRight, borderTopWidth: 1, borderTopColor: colors.border },
+      ]}
     >
       <Svg width="100%" height="100%">
         <Defs>
