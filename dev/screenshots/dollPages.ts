@@ -41,7 +41,10 @@ export function getInput(page: Page, label: string): Locator {
 }
 
 export async function openDoll(page: Page, title: string): Promise<void> {
-  await page.getByRole('button', { name: `${title}, ` }).first().click();
+  await page
+    .getByRole('button', { name: `${title}, ` })
+    .first()
+    .click();
   await page.getByRole('heading', { name: 'Catalog details' }).waitFor();
 }
 
@@ -50,14 +53,20 @@ export function scrollToCenter(locator: Locator): Promise<void> {
 }
 
 /** Chooses `file` in the open photo source sheet. */
-export async function choosePhoto(page: Page, file: Parameters<Locator['setInputFiles']>[0]): Promise<void> {
+export async function choosePhoto(
+  page: Page,
+  file: Parameters<Locator['setInputFiles']>[0],
+): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Choose from photos').click();
   await (await fileChooser).setFiles(file);
 }
 
 /** Captures the current screen on a small phone, in landscape and on a tablet. */
-export async function captureOtherViewports({ capture, setViewport }: ScenarioContext, stepName: string): Promise<void> {
+export async function captureOtherViewports(
+  { capture, setViewport }: ScenarioContext,
+  stepName: string,
+): Promise<void> {
   for (const viewportName of ['smallPhone', 'landscape', 'tablet'] as const) {
     await setViewport(viewportName);
     await capture(`${stepName}-${viewportName}`);

@@ -1,7 +1,8 @@
 import { useAddDoll, useCatalogSearch, useConnection } from '@vitrine/client';
-import { spacing } from '@vitrine/theme';
+import { sizes, spacing } from '@vitrine/theme';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
@@ -12,6 +13,9 @@ import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
 import type { RootScreenProps } from '../../navigation/routes';
 import { CatalogResults } from './CatalogResults';
+
+/** The bar rides on the keyboard, so the results end this far above it. */
+const ACTION_BAR_HEIGHT = sizes.button + 2 * spacing.md;
 
 export function AddDollScreen({ navigation, route }: RootScreenProps<'AddDoll'>) {
   const [searchText, setSearchText] = useState('');
@@ -36,13 +40,19 @@ export function AddDollScreen({ navigation, route }: RootScreenProps<'AddDoll'>)
           onChangeText={setSearchText}
         />
       </ContentColumn>
-      <CatalogResults
-        search={search}
-        hasSearchText={searchText.trim() !== ''}
-        preferredStatus={route.params.status}
-        pendingAddition={pendingAddition}
-        onAdd={addDoll}
-      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={ACTION_BAR_HEIGHT}
+        style={styles.results}
+      >
+        <CatalogResults
+          search={search}
+          hasSearchText={searchText.trim() !== ''}
+          preferredStatus={route.params.status}
+          pendingAddition={pendingAddition}
+          onAdd={addDoll}
+        />
+      </KeyboardAvoidingView>
       <ActionBar>
         <Text variant="footnote" color="textSecondary" style={styles.prompt}>
           Can’t find your doll?
@@ -63,6 +73,7 @@ export function AddDollScreen({ navigation, route }: RootScreenProps<'AddDoll'>)
 
 const styles = StyleSheet.create({
   search: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  results: { flex: 1 },
   prompt: { flex: 1 },
   createButton: { flex: 2 },
 });

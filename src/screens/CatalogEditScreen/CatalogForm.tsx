@@ -22,7 +22,7 @@ export function CatalogForm({ target, onSaved }: CatalogFormProps) {
   const editor = useCatalogEditor({ target, onSaved, onDiscarded: navigation.goBack });
   const { wording, photo } = editor;
 
-  const duplicates = editor.isNewDoll && 'status' in target && (
+  const duplicatesBanner = editor.isNewDoll && 'status' in target && (
     <LikelyDuplicates form={editor.form} status={target.status} onAdded={editor.discard} />
   );
   const photoRetryBanner = photo.isRetryOffered && (
@@ -41,17 +41,13 @@ export function CatalogForm({ target, onSaved }: CatalogFormProps) {
         <Banner icon="people-outline" title={wording.bannerTitle} message={wording.bannerMessage} />
         <Card>
           <CatalogPhotoField editor={editor} />
-          <CatalogTextFields
-            form={editor.form}
-            isEditable={!editor.isSaving}
-            belowTitle={duplicates}
-          />
+          <CatalogTextFields form={editor.form} isEditable={!editor.isSaving} />
         </Card>
       </ScreenScrollView>
       <SaveBar
         label={photo.isRetryOffered ? 'Retry photo upload' : wording.saveLabel}
         editor={editor}
-        banner={photoRetryBanner}
+        banner={duplicatesBanner || photoRetryBanner}
       />
       <ConflictSheet editor={editor} />
       <UnsavedChangesGuard hasUnsavedChanges={editor.hasUnsavedChanges} />

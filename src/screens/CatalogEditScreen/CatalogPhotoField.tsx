@@ -1,7 +1,6 @@
 import type { CatalogEditor } from '@vitrine/client';
 import { spacing } from '@vitrine/theme';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -16,7 +15,7 @@ const PHOTO_WIDTH = 72;
 export function CatalogPhotoField({ editor }: { editor: CatalogEditor }) {
   const { photo, form } = editor;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const brand = useWatch({ control: form.control, name: 'brand' });
+  const { title = '', brand = '' } = form.formState.defaultValues ?? {};
   const hasPhoto = photo.previewUri !== null || photo.imageKey !== null;
   const buttonLabel = hasPhoto ? 'Replace photo' : 'Add a photo';
 
@@ -29,11 +28,7 @@ export function CatalogPhotoField({ editor }: { editor: CatalogEditor }) {
     <>
       <View style={styles.row}>
         {photo.previewUri === null ? (
-          <DollThumbnail
-            imageKey={photo.imageKey}
-            doll={{ title: '', brand }}
-            width={PHOTO_WIDTH}
-          />
+          <DollThumbnail imageKey={photo.imageKey} doll={{ title, brand }} width={PHOTO_WIDTH} />
         ) : (
           <LocalPhotoPreview uri={photo.previewUri} width={PHOTO_WIDTH} />
         )}

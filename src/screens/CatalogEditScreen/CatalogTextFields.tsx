@@ -1,6 +1,6 @@
 import type { CatalogEditor } from '@vitrine/client';
 import type { CatalogFormValues } from '@vitrine/domain';
-import { Fragment, useState, type ReactNode } from 'react';
+import { Fragment, useState } from 'react';
 import { FieldRow } from '../../components/forms/FieldRow';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { ValueSuggestions } from '../../components/forms/ValueSuggestions';
@@ -37,10 +37,9 @@ const INPUT_PROPS: Partial<Record<InputName, Partial<TextFieldProps>>> = {
 interface CatalogTextFieldsProps {
   form: CatalogEditor['form'];
   isEditable: boolean;
-  belowTitle: ReactNode;
 }
 
-export function CatalogTextFields({ form, isEditable, belowTitle }: CatalogTextFieldsProps) {
+export function CatalogTextFields({ form, isEditable }: CatalogTextFieldsProps) {
   // Not cleared on blur, which would remove a suggestion before its press arrives.
   const [lastFocusedName, setLastFocusedName] = useState<InputName | null>(null);
 
@@ -79,7 +78,6 @@ export function CatalogTextFields({ form, isEditable, belowTitle }: CatalogTextF
         ))}
       </FieldRow>
       {renderSuggestions(names)}
-      {names.includes('title') && belowTitle}
     </Fragment>
   ));
 }

@@ -1,19 +1,12 @@
-import {
-  useAddDoll,
-  useConnection,
-  useLikelyDuplicates,
-  type CatalogEditor,
-} from '@vitrine/client';
+import { useAddDoll, useLikelyDuplicates, type CatalogEditor } from '@vitrine/client';
 import { formatVariant, LIST_NAMES, type ItemStatus } from '@vitrine/domain';
-import { spacing } from '@vitrine/theme';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { DollSummary } from '../../components/DollSummary';
+import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-
-const THUMBNAIL_WIDTH = 42;
 
 interface LikelyDuplicatesProps {
   form: CatalogEditor['form'];
@@ -21,51 +14,67 @@ interface LikelyDuplicatesProps {
   onAdded: () => void;
 }
 
-/** Offers the catalog dolls that resemble the new one, so that it is not created twice. */
+/**
+ * Offers the catalog dolls that resemble the new one. It belongs in the save bar, where it stays
+ * visible above the keyboard and moves no field when results arrive.
+ */
 export function LikelyDuplicates({ form, status, onAdded }: LikelyDuplicatesProps) {
   const dolls = useLikelyDuplicates(form.control);
   const { addDoll, pendingAddition, duplicateOffer } = useAddDoll({ onAdded });
-  const { canEditCatalog } = useConnection();
-  if (dolls.length === 0) return null;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [closestDoll] = dolls;
+  if (closestDoll === undefined) return null;
 
+  const otherDollsText = dolls.length > 1 ? ` and ${dolls.length - 1} more` : '';
   return (
-    <Card isInset padding="none" style={styles.card}>
-      <View>
-        <Text role="heading" variant="label" color="primary">
-          Already in the catalog?
+    <>
+      <Banner
+        tone="warning"
+        icon="copy-outline"
+        title="Already in the catalog?"
+        action={{ label: 'Compare', onPress: () => setIsSheetOpen(true) }}
+      >
+        <Text variant="footnote" numberOfLines={1} ellipsizeMode="middle">
+          {closestDoll.title + otherDollsText}
         </Text>
-        <Text variant="footnote" color="textSecondary">
-          If yours is here, add it instead of creating it again.
-        </Text>
-      </View>
-      {dolls.map((doll) => (
-        <DollSummary
-          key={doll.id}
-          doll={doll}
-          imageKey={doll.imageKey}
-          thumbnailWidth={THUMBNAIL_WIDTH}
-          trailing={
-            <Button
-              label="Add"
-              accessibilityLabel={`Add to ${LIST_NAMES[status]} instead: ${doll.title}`}
-              size="small"
-              variant="secondary"
-              isLoading={pendingAddition?.dollId === doll.id}
-              disabled={!canEditCatalog || pendingAddition !== null}
-              onPress={() => addDoll(doll, status)}
-            />
-          }
-        >
-          <Text variant="footnote" color="textSecondary" numberOfLines={2}>
-            {formatVariant(doll)}
-          </Text>
-        </DollSummary>
-      ))}
+      </Banner>
+      <Sheet
+        isOpen={isSheetOpen}
+        title="Is yours one of these?"
+        subtitle="Add it from the catalog instead of creating it again."
+        footer={
+          <Button
+            label="Mine is different"
+            variant="secondary"
+            onPress={() => setIsSheetOpen(false)}
+          />
+        }
+        onClose={() => setIsSheetOpen(false)}
+      >
+        {dolls.map((doll) => (
+          <DollSummary
+            key={doll.id}
+            doll={doll}
+            imageKey={doll.imageKey}
+            trailing={
+              <Button
+                label="Add"
+                accessibilityLabel={`Add to ${LIST_NAMES[status]} instead: ${doll.title}`}
+                icon="add"
+                size="small"
+                isLoading={pendingAddition?.dollId === doll.id}
+                disabled={pendingAddition !== null}
+                onPress={() => addDoll(doll, status)}
+              />
+            }
+          >
+            <Text variant="footnote" color="textSecondary" numberOfLines={2}>
+              {formatVariant(doll)}
+            </Text>
+          </DollSummary>
+        ))}
+      </Sheet>
       <ConfirmationSheet confirmation={duplicateOffer} />
-    </Card>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: spacing.md },
-});

@@ -1,6 +1,5 @@
 import { sizes, spacing, type Theme } from '@vitrine/theme';
 import { StyleSheet, View } from 'react-native';
-import { usePageGutter } from '../../components/ContentColumn';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useStyles } from '../../context/ThemeContext';
@@ -28,11 +27,8 @@ export function DetailHeader({
   onOpenPhoto,
 }: DetailHeaderProps) {
   const styles = useStyles(createStyles);
-  const paddingHorizontal = usePageGutter();
   return (
-    <View
-      style={[styles.header, isOverPhoto ? styles.floating : styles.bar, { paddingHorizontal }]}
-    >
+    <View style={[styles.header, isOverPhoto ? styles.floating : styles.bar]}>
       <IconButton icon="chevron-back" label="Back" onPress={onBack} />
       {isOverPhoto ? (
         onOpenPhoto && <IconButton icon="expand-outline" label="View photo" onPress={onOpenPhoto} />
@@ -61,6 +57,7 @@ const createStyles = ({ colors }: Theme) =>
       alignItems: 'center',
       justifyContent: 'space-between',
       gap: spacing.md,
+      paddingHorizontal: sizes.pageGutter,
     },
     floating: { pointerEvents: 'box-none' },
     bar: { backgroundColor: colors.background, boxShadow: `0 1px 0 ${colors.border}` },

@@ -9,8 +9,10 @@ import { DetailHeader, HEADER_HEIGHT, type DetailHeaderActions } from './DetailH
 import type { PhotoFrame } from './HeroPhoto';
 
 /** Leaves room for the title and the figures below the photo. */
-const MAX_PHOTO_HEIGHT_FRACTION = 0.6;
-const SIDE_PHOTO_WIDTH_FRACTION = 0.42;
+const MAX_PHOTO_HEIGHT_FRACTION = 0.64;
+/** A placeholder says little, so it leaves more of the screen to the details. */
+const MAX_PLACEHOLDER_HEIGHT_FRACTION = 0.42;
+const MAX_SIDE_PHOTO_WIDTH_FRACTION = 0.5;
 
 interface DetailLayoutProps extends DetailHeaderActions {
   title: string;
@@ -21,7 +23,9 @@ interface DetailLayoutProps extends DetailHeaderActions {
 function PortraitLayout({ renderPhoto, children, ...headerProps }: DetailLayoutProps) {
   const styles = useStyles(createStyles);
   const width = useScreenWidth();
-  const maxHeight = useWindowDimensions().height * MAX_PHOTO_HEIGHT_FRACTION;
+  const hasPhoto = headerProps.onOpenPhoto !== undefined;
+  const heightFraction = hasPhoto ? MAX_PHOTO_HEIGHT_FRACTION : MAX_PLACEHOLDER_HEIGHT_FRACTION;
+  const maxHeight = useWindowDimensions().height * heightFraction;
   const height = Math.round(Math.min(width / sizes.photoAspectRatio, maxHeight));
   const paddingHorizontal = useContentPadding();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
@@ -50,8 +54,9 @@ function LandscapeLayout({ renderPhoto, children, ...headerProps }: DetailLayout
   const insets = useSafeAreaInsets();
   const paddingHorizontal = usePageGutter();
   const paddingBottom = Math.max(insets.bottom, spacing.md);
-  const width = Math.round(useScreenWidth() * SIDE_PHOTO_WIDTH_FRACTION);
   const height = useWindowDimensions().height - insets.top - spacing.md - paddingBottom;
+  const maxWidth = useScreenWidth() * MAX_SIDE_PHOTO_WIDTH_FRACTION;
+  const width = Math.round(Math.min(height * sizes.photoAspectRatio, maxWidth));
 
   return (
     <View style={[styles.fill, styles.columns]}>

@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { DollPhoto } from '../../components/DollPhoto';
 import { useTheme } from '../../context/ThemeContext';
 
-const BACKDROP_BLUR_RADIUS = 24;
+const BACKDROP_BLUR_RADIUS = 48;
 
 export interface PhotoFrame {
   width: number;

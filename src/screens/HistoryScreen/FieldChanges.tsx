@@ -12,12 +12,12 @@ interface FieldChangesProps {
 }
 
 export function FieldChanges({ changes, isCreation = false }: FieldChangesProps) {
-  return changes.map(({ label, oldValue, newValue }) => (
+  const rows = changes.map(({ label, oldValue, newValue }) => (
     <View
       key={label}
       accessible
       aria-label={`${label}: ${isCreation ? '' : `from ${oldValue.text} to `}${newValue.text}`}
-      style={styles.change}
+      style={[styles.change, isCreation && styles.column]}
     >
       <Text variant="caption" color="textSecondary">
         {label}
@@ -33,10 +33,13 @@ export function FieldChanges({ changes, isCreation = false }: FieldChangesProps)
       </View>
     </View>
   ));
+  return <View style={styles.changes}>{rows}</View>;
 }
 
 const styles = StyleSheet.create({
-  change: { gap: spacing.xxs },
+  changes: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  change: { minWidth: '100%', maxWidth: '100%', gap: spacing.xxs },
+  column: { minWidth: '50%', paddingRight: spacing.sm },
   values: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   oldValue: { flexShrink: 1, textDecorationLine: 'line-through' },
   newValue: { flexShrink: 1 },

@@ -1,5 +1,6 @@
 import { useFormatters } from '@vitrine/client';
 import { FIELDS_BY_NAME } from '@vitrine/domain';
+import { spacing } from '@vitrine/theme';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -27,16 +28,6 @@ export function PurchaseDateField({ control, isEditable }: PersonalFieldProps) {
 
   return (
     <View>
-      {date !== null && (
-        <View style={styles.clearLink}>
-          <TextLink
-            label="Clear"
-            accessibilityLabel="Clear purchase date"
-            disabled={!isEditable}
-            onPress={() => field.onChange('')}
-          />
-        </View>
-      )}
       <PickerField
         label={FIELDS_BY_NAME.purchaseDate.label}
         valueText={date && formatDate(date)}
@@ -45,6 +36,11 @@ export function PurchaseDateField({ control, isEditable }: PersonalFieldProps) {
         disabled={!isEditable}
         onPress={openPicker}
       />
+      {date !== null && (
+        <View style={styles.clearLink}>
+          <TextLink label="Clear date" disabled={!isEditable} onPress={() => field.onChange('')} />
+        </View>
+      )}
       {isPickerOpen && (
         <DatePicker value={date} onSelect={selectDate} onDismiss={() => setIsPickerOpen(false)} />
       )}
@@ -53,5 +49,5 @@ export function PurchaseDateField({ control, isEditable }: PersonalFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  clearLink: { position: 'absolute', top: -1, right: 0, zIndex: 1 },
+  clearLink: { alignItems: 'flex-start', marginTop: spacing.md },
 });

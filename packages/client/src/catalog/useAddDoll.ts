@@ -34,7 +34,7 @@ function getOfferWording(duplicate: Duplicate) {
     const message = `Move “${catalogDoll.title}” to your collection? Its details come along.`;
     return { title, message, confirmLabel: 'Move to collection' };
   }
-  const message = `The quantity of “${catalogDoll.title}” is ${quantity}. Raise it to ${quantity + 1}?`;
+  const message = `Raise the quantity of “${catalogDoll.title}” from ${quantity} to ${quantity + 1}?`;
   return { title, message, confirmLabel: 'Raise quantity' };
 }
 

@@ -17,7 +17,12 @@ import { useFormExit } from '../forms/useFormExit';
 import { useSession } from '../hooks/ClientProvider';
 import { useConnection } from '../hooks/syncHooks';
 import { useCatalogPhoto } from '../photos/useCatalogPhoto';
-import { getBaseFields, useCatalogSave, type CatalogTarget } from './useCatalogSave';
+import {
+  getBaseFields,
+  useCatalogSave,
+  type CatalogSubmission,
+  type CatalogTarget,
+} from './useCatalogSave';
 
 export interface CatalogEditorOptions {
   target: CatalogTarget;
@@ -80,16 +85,21 @@ export function useCatalogEditor(options: CatalogEditorOptions) {
     },
   });
 
-  async function submitFields(formFields: CatalogFormFields): Promise<void> {
+  async function prepareSubmission(formFields: CatalogFormFields): Promise<CatalogSubmission> {
     const editedFields = pickEditedFields(formFields, baseValues, form.getValues());
-    const preparedPhoto = await photo.prepareForSave();
-    request.submit({
+    const { imageKey, isPending } = await photo.prepareForSave();
+    return {
       target,
-      fields: { ...baseFields, ...editedFields, imageKey: preparedPhoto.imageKey },
-      isPhotoPending: preparedPhoto.isPending,
-    });
+      fields: { ...baseFields, ...editedFields, imageKey },
+      isPhotoPending: isPending,
+    };
   }
-  const submission = useMutation({ mutationFn: submitFields });
+  const preparation = useMutation({ mutationFn: prepareSubmission });
+
+  function submitFields(formFields: CatalogFormFields): void {
+    // A callback of `mutate` is skipped after unmount, so a form discarded mid-upload saves nothing.
+    preparation.mutate(formFields, { onSuccess: (submission) => request.submit(submission) });
+  }
 
   const { isDirty } = form.formState;
   return {
@@ -98,10 +108,10 @@ export function useCatalogEditor(options: CatalogEditorOptions) {
     /** True until the doll exists in the catalog. */
     isNewDoll: !('doll' in target),
     photo: { ...photo, isRetryOffered: isSavedWithoutPhoto && photo.hasFailedUpload },
-    save: () => void form.handleSubmit((fields) => submission.mutate(fields))(),
-    isSaving: submission.isPending || request.isPending || isExiting,
+    save: () => void form.handleSubmit(submitFields)(),
+    isSaving: preparation.isPending || request.isPending || isExiting,
     canSave: canEditCatalog,
-    errorMessage: getErrorMessage(submission.error) ?? request.errorMessage,
+    errorMessage: getErrorMessage(preparation.error) ?? request.errorMessage,
     hasUnsavedChanges: (isDirty || photo.isChanged) && !isExiting,
     conflict: isExiting ? null : request.conflict,
     dismissConflict: request.dismissConflict,

@@ -23,7 +23,9 @@ export interface PhotoUpload {
 }
 
 export function getUploadFailureMessage(failure: RequestFailure): string {
-  return failure.kind === 'offline' ? PHOTO_NOT_UPLOADED_MESSAGE : getFailureMessage(failure);
+  if (failure.kind === 'offline') return PHOTO_NOT_UPLOADED_MESSAGE;
+  const message = getFailureMessage(failure);
+  return failure.kind === 'rateLimited' ? `Photo not uploaded. ${message}` : message;
 }
 
 /** Tracks the upload of one photo at a time. Starting another upload replaces it. */

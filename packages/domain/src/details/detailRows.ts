@@ -9,6 +9,8 @@ import {
 import type { Item, ItemStatus } from '../items/item';
 import { formatCount } from '../values/text';
 
+const MAX_COLUMN_TEXT_LENGTH = 40;
+
 export const STATUS_BADGE_LABELS: Record<ItemStatus, string> = {
   owned: 'In your collection',
   wishlist: 'On your wishlist',
@@ -33,7 +35,8 @@ export function listDetailRows(
     const value = field.getValue(item);
     if (value === null) return [];
     const text = formatFieldValue(field, value, formatters);
-    return { name: field.name, label: field.label, text, isLongText: field.kind === 'longText' };
+    const isLongText = field.kind === 'longText' || text.length > MAX_COLUMN_TEXT_LENGTH;
+    return { name: field.name, label: field.label, text, isLongText };
   });
 }
 

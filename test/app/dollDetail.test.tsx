@@ -1,0 +1,334 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+import { Image } from 'expo-image';
+import { readDocument, seedItems } from '../helpers/accounts';
+import { buildItem, createTestId } from '../helpers/builders';
+import {
+  failUploads,
+  fillInput,
+  pickPhoto,
+  readItem,
+  renderDollDetail,
+  waitForDollDetail,
+} from '../helpers/dollScreens';
+import { pressButton, renderApp } from '../helpers/renderApp';
+import { waitUntil } from '../helpers/waitUntil';
+
+async function renderPersonalDetails(itemOverrides = {}, appOptions = {}) {
+  const app = await renderDollDetail(itemOverrides, appOptions);
+  await pressButton(app.user, 'Edit personal details');
+  return app;
+}
+
+async function saveAndReturn(user, buttonName = 'Save') {
+  await pressButton(user, buttonName);
+  await waitForDollDetail();
+}
+
+/** Stores `changes` as another device would, and waits until the app has synced them. */
+async function changeElsewhere({ account, item, client }, changes) {
+  const getSyncedAt = () =>
+    client.getSession().itemStore.getState().itemsById.get(item.dollId).syncedAt;
+  const previousSyncedAt = getSyncedAt();
+  await seedItems(account.uid, [{ ...item, ...changes }]);
+  await waitFor(() => expect(getSyncedAt()).toBeGreaterThan(previousSyncedAt));
+}
+
+// No image ever loads under Jest, which is the same as a request that never finishes.
+describe('slow images', () => {
+  const listRequestedUris = () =>
+    screen.UNSAFE_queryAllByType(Image).map((image) => image.props.source);
+
+  test('the grid shows titles at once and requests only thumbnails', async () => {
+    const imageKey = createTestId();
+    const { device } = await renderApp({ items: [buildItem({ imageKey })] });
+
+    expect(await screen.findByText('Apple Girl')).toBeOnTheScreen();
+    const { urlFor } = device.clientOptions.mediaStore;
+    expect(listRequestedUris()).toContain(urlFor(imageKey, 'thumbnail'));
+    expect(listRequestedUris()).not.toContain(urlFor(imageKey, 'original'));
+  });
+
+  test('Doll Detail shows the thumbnail until the original has loaded', async () => {
+    const imageKey = createTestId();
+    const { device } = await renderDollDetail({ imageKey });
+
+    const { urlFor } = device.clientOptions.mediaStore;
+    expect(screen.UNSAFE_getAllByType(Image).map((image) => image.props)).toContainEqual(
+      expect.objectContaining({
+        source: urlFor(imageKey, 'original'),
+        placeholder: urlFor(imageKey, 'thumbnail'),
+      }),
+    );
+  });
+});
+
+describe('Doll Detail', () => {
+  test('"Move to wishlist" moves the doll', async () => {
+    const { user, account, item } = await renderDollDetail();
+
+    await pressButton(user, 'Move to wishlist');
+
+    expect(await screen.findByText('On your wishlist')).toBeOnTheScreen();
+    expect(await readItem(account, item.dollId)).toMatchObject({ status: 'wishlist' });
+  });
+
+  test('"Remove" returns to the list and leaves the catalog entry', async () => {
+    const { user, item } = await renderDollDetail();
+
+    await pressButton(user, 'Remove');
+
+    expect(await screen.findByText('No dolls yet')).toBeOnTheScreen();
+    expect(await readDocument(`catalog/${item.dollId}`)).toMatchObject({ title: 'Apple Girl' });
+  });
+
+  test('Undo brings a removed doll back with its details', async () => {
+    const { user, account, item } = await renderDollDetail({ personalNotes: 'Boxed.' });
+    await pressButton(user, 'Remove');
+
+    await pressButton(user, 'Undo');
+
+    await screen.findByText('Restored “Apple Girl”.');
+    expect(await readItem(account, item.dollId)).toMatchObject({
+      removedAt: null,
+      personalNotes: 'Boxed.',
+    });
+  });
+
+  test('offline without the pack, every write control is disabled', async () => {
+    const { fakes } = await renderDollDetail();
+
+    fakes.network.setConnected(false);
+
+    await screen.findByText("You're offline");
+    const writeControls = screen.getAllByRole('button', { name: /^(Edit|Add|Move|Remove)/ });
+    expect(writeControls).toHaveLength(8);
+    for (const control of writeControls) expect(control).toBeDisabled();
+  });
+});
+
+describe('Personal Details Edit', () => {
+  test('every field is saved', async () => {
+    const { user, account, item } = await renderPersonalDetails();
+    await fillInput('Purchase price', '24,95');
+    await fillInput('Current value', '$1,250.00');
+    await pressButton(user, 'Purchase date');
+    await fillInput('Date picker', '2024-03-01');
+    await pressButton(user, 'Increase quantity');
+    await user.press(screen.getByRole('radio', { name: 'Mint in box' }));
+    await fillInput('Storage location', 'Attic');
+    await fillInput('Personal notes', 'Boxed.');
+
+    await saveAndReturn(user);
+
+    expect(await readItem(account, item.dollId)).toMatchObject({
+      purchasePriceCents: 2495,
+      currentValueCents: 125000,
+      purchaseDate: '2024-03-01',
+      quantity: 2,
+      condition: 'mint_in_box',
+      storageLocation: 'Attic',
+      personalNotes: 'Boxed.',
+    });
+  });
+
+  test('an invalid amount shows an error and keeps the typed text', async () => {
+    const { user } = await renderPersonalDetails();
+    await fillInput('Purchase price', '12.345');
+
+    await pressButton(user, 'Save');
+
+    expect(await screen.findByText('Enter a price like 24.95.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Purchase price')).toHaveDisplayValue('12.345');
+  });
+
+  test('closing with unsaved changes asks first', async () => {
+    const { user } = await renderPersonalDetails();
+    await fillInput('Personal notes', 'Boxed.');
+
+    await pressButton(user, 'Close');
+    await pressButton(user, 'Keep editing');
+
+    expect(await screen.findByLabelText('Personal notes')).toHaveDisplayValue('Boxed.');
+  });
+
+  test('discarding the changes closes the form', async () => {
+    const { user } = await renderPersonalDetails();
+    await fillInput('Personal notes', 'Boxed.');
+    await pressButton(user, 'Close');
+
+    await saveAndReturn(user, 'Discard changes');
+
+    expect(screen.queryByText('Boxed.')).not.toBeOnTheScreen();
+  });
+
+  test('the form keeps its text while offline and saves after reconnecting', async () => {
+    const { user, fakes } = await renderPersonalDetails();
+    await fillInput('Purchase price', '40');
+    fakes.network.setConnected(false);
+    await screen.findByRole('button', { name: 'Save', disabled: true });
+
+    fakes.network.setConnected(true);
+    await saveAndReturn(user);
+
+    expect(screen.getByLabelText('Purchase price: $40.00')).toBeOnTheScreen();
+  });
+
+  test('a field that was changed elsewhere and not in the form keeps its new value', async () => {
+    const app = await renderPersonalDetails();
+    await fillInput('Purchase price', '40');
+    await changeElsewhere(app, { storageLocation: 'Attic' });
+
+    await saveAndReturn(app.user);
+
+    expect(await readItem(app.account, app.item.dollId)).toMatchObject({
+      purchasePriceCents: 4000,
+      storageLocation: 'Attic',
+    });
+  });
+
+  test.each([
+    ['Other device: $55.00', 5500],
+    ['This device: $40.00', 4000],
+  ])(
+    'a field changed in both places asks, and "%s" is kept when chosen',
+    async (choice, expectedCents) => {
+      const app = await renderPersonalDetails();
+      await fillInput('Purchase price', '40');
+      await changeElsewhere(app, { purchasePriceCents: 5500 });
+      await pressButton(app.user, 'Save');
+
+      await app.user.press(await screen.findByRole('radio', { name: `Purchase price, ${choice}` }));
+      await saveAndReturn(app.user, 'Save these values');
+
+      expect(await readItem(app.account, app.item.dollId)).toMatchObject({
+        purchasePriceCents: expectedCents,
+      });
+    },
+  );
+});
+
+describe('a queued conflict', () => {
+  async function queueConflictingPrice(remoteChanges) {
+    const app = await renderPersonalDetails({}, { products: ['offline'] });
+    app.fakes.network.setConnected(false);
+    await fillInput('Purchase price', '40');
+    await saveAndReturn(app.user);
+    await seedItems(app.account.uid, [{ ...app.item, ...remoteChanges }]);
+    app.fakes.network.setConnected(true);
+    await waitFor(() =>
+      expect(app.client.getSession().queueStore.getState().conflicts).toHaveLength(1),
+    );
+    return app;
+  }
+
+  async function waitForStoredPrice({ account, item }, cents) {
+    await waitUntil(
+      async () => (await readItem(account, item.dollId)).purchasePriceCents === cents,
+    );
+  }
+
+  test("is still shown with the user's value after a restart", async () => {
+    const { user, restartApp } = await queueConflictingPrice({ purchasePriceCents: 5500 });
+
+    await restartApp();
+    await pressButton(user, 'Review');
+
+    expect(
+      await screen.findByRole('radio', { name: 'Purchase price, This device: $40.00' }),
+    ).toBeChecked();
+  });
+
+  test('on a doll removed elsewhere can restore the doll with the edit', async () => {
+    const app = await queueConflictingPrice({ removedAt: Date.now() });
+    await pressButton(app.user, 'Back');
+    await pressButton(app.user, 'Review');
+
+    await pressButton(app.user, 'Restore and save');
+
+    await screen.findByText('Nothing to review');
+    await waitForStoredPrice(app, 4000);
+    expect(await readItem(app.account, app.item.dollId)).toMatchObject({ removedAt: null });
+  });
+
+  test('can be discarded, which keeps the stored value', async () => {
+    const { user, account, item } = await queueConflictingPrice({ purchasePriceCents: 5500 });
+    await pressButton(user, 'Review');
+
+    await pressButton(user, 'Discard my changes');
+    await pressButton(user, 'Discard changes');
+
+    await screen.findByText('Nothing to review');
+    expect(await readItem(account, item.dollId)).toMatchObject({ purchasePriceCents: 5500 });
+  });
+});
+
+describe('My photos', () => {
+  test('an added photo is stored on the item and not in the catalog', async () => {
+    const app = await renderDollDetail();
+
+    await pickPhoto(app, 'Add to my photos');
+
+    await screen.findByRole('button', { name: 'My photo 1, cover' });
+    expect((await readItem(app.account, app.item.dollId)).photoKeys).toHaveLength(1);
+    expect(await readDocument(`catalog/${app.item.dollId}`)).toMatchObject({ imageKey: null });
+  });
+
+  test('a failed upload can be retried', async () => {
+    const app = await renderDollDetail();
+    const uploadSpy = failUploads(app);
+    await pickPhoto(app, 'Add to my photos');
+    await screen.findByText('Photo not uploaded, retry.');
+    uploadSpy.mockRestore();
+
+    await pressButton(app.user, 'Retry');
+
+    expect(await screen.findByRole('button', { name: 'My photo 1, cover' })).toBeOnTheScreen();
+  });
+
+  test('a photo added on another device meanwhile is kept', async () => {
+    const app = await renderDollDetail();
+    const uploadSpy = failUploads(app);
+    await pickPhoto(app, 'Add to my photos');
+    await screen.findByText('Photo not uploaded, retry.');
+    uploadSpy.mockImplementation(async () => {
+      await seedItems(app.account.uid, [{ ...app.item, photoKeys: [createTestId()] }]);
+      return { kind: 'ok' };
+    });
+
+    await pressButton(app.user, 'Retry');
+
+    await screen.findByRole('button', { name: /^My photo 2/ });
+    expect((await readItem(app.account, app.item.dollId)).photoKeys).toHaveLength(2);
+  });
+
+  test('a doll with 12 photos names the limit instead of offering another', async () => {
+    await renderDollDetail({ photoKeys: range(12).map(createTestId) });
+
+    expect(screen.getByText(/up to 12 of your photos/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add to my photos' })).not.toBeOnTheScreen();
+  });
+
+  test('a photo can be made the cover', async () => {
+    const photoKeys = [createTestId(), createTestId()];
+    const { user, account, item } = await renderDollDetail({ imageKey: createTestId(), photoKeys });
+    await pressButton(user, 'My photo 2');
+
+    await pressButton(user, 'Use as cover');
+
+    await screen.findByText('Updated “Apple Girl”.');
+    expect(await readItem(account, item.dollId)).toMatchObject({ coverPhotoKey: photoKeys[1] });
+  });
+
+  test('removing the last photo shows the one before it', async () => {
+    const photoKeys = [createTestId(), createTestId(), createTestId()];
+    const { user, account, item } = await renderDollDetail({ photoKeys });
+    await pressButton(user, 'My photo 3');
+
+    await pressButton(user, 'Remove photo');
+    await pressButton(user, 'Remove');
+
+    expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
+    expect((await readItem(account, item.dollId)).photoKeys).toEqual(photoKeys.slice(0, 2));
+  });
+});
