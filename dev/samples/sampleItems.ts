@@ -41,7 +41,8 @@ const FIXED_DETAILS: Record<string, Partial<PersonalFields>> = {
     condition: 'mint_in_box',
     personalNotes: 'A Christmas present. Still has her certificate.',
   },
-  'Blossom Hana': { quantity: 3 },
+  'Amélie in Rose': { purchasePriceCents: 38_000, currentValueCents: 95_000, condition: 'mint' },
+  'Blossom Hana': { quantity: 3, condition: 'mint' },
   'Ballerina #2': { quantity: 2, condition: 'good' },
 };
 

@@ -21,7 +21,13 @@ function getExpoStartCommand(address: StackAddress): CommandLine {
 }
 
 function getViteListenArguments(address: StackAddress, name: FrontendName): string[] {
-  return [`--host=${address.host}`, `--port=${getPort(address, name)}`, '--strictPort'];
+  // Vite refuses a second server for one project, but each stack has its own.
+  return [
+    `--host=${address.host}`,
+    `--port=${getPort(address, name)}`,
+    '--strictPort',
+    '--bypass-lock',
+  ];
 }
 
 function getLogPath(address: StackAddress, name: FrontendName): string {
@@ -75,10 +81,11 @@ export async function serveOptimizedBuild(
     preview: [
       'expo',
       'export',
-      DEV_APP_DIRECTORY,
-      '--platform=web',
+      '--platform',
+      'web',
       '--output-dir',
       outputDirectory,
+      DEV_APP_DIRECTORY,
     ],
     website: [
       'vite',

@@ -89,6 +89,7 @@ ${pageNumber === pages.length ? renderTotals(report) : ''}
 <html lang="en">
 <head>
 <meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src * data:; style-src 'unsafe-inline'">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${escape(report.title)}</title>
 <style>${REPORT_STYLES}</style>
