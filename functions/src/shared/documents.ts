@@ -21,6 +21,7 @@ export function createDollUpdate(doll: CatalogDoll) {
     ...doll,
     sortTitle: createTitleSortKey(doll.title, true),
     searchPrefixes: createSearchPrefixes(doll),
+    currentMatchKey: createMatchKey(doll),
     updatedAt: FieldValue.serverTimestamp(),
   };
 }
