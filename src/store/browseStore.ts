@@ -47,14 +47,12 @@ function createBrowseStore({ storage, showNotice }: Session) {
 
     setSort(status: ItemStatus, sort: Sort): void {
       updateQuery(status, { sort });
-      storage
-        .writeValue(getSortStorageName(status), sort)
-        .catch(() =>
-          showNotice({
-            tone: 'error',
-            message: 'This sort order couldn’t be saved for next time.',
-          }),
-        );
+      storage.writeValue(getSortStorageName(status), sort).catch(() =>
+        showNotice({
+          tone: 'error',
+          message: 'This sort order couldn’t be saved for next time.',
+        }),
+      );
     },
   };
   return { store, actions };

@@ -25,5 +25,5 @@ export function FieldSelect({ label, value, onChange }: FieldSelectProps) {
 }
 
 const styles = StyleSheet.create({
-  select: { flexGrow: 4, flexBasis: 150 },
+  select: { flexGrow: 4 },
 });

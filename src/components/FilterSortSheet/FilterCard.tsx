@@ -30,30 +30,21 @@ export function FilterCard({ status, row, editor }: FilterCardProps) {
 
   return (
     <Card isInset padding="none" style={styles.card}>
-      <View style={styles.columns}>
-        <View style={styles.controls}>
-          <View style={styles.selects}>
-            <FieldSelect
-              label="Filter by"
-              value={draft.field}
-              onChange={(fieldName) => editor.setFilterField(id, fieldName)}
-            />
-            <Select
-              isLabelHidden
-              label={`How to match ${field.label.toLowerCase()}`}
-              options={operatorOptions}
-              value={draft.op}
-              style={styles.operator}
-              onChange={(op) => editor.updateFilter(id, { op })}
-            />
-          </View>
-          {draft.op !== 'empty' && field.kind !== 'condition' && (
-            <FilterInputs
-              key={row.revision}
-              row={row}
-              onChange={(changes) => editor.updateFilter(id, changes)}
-            />
-          )}
+      <View style={styles.header}>
+        <View style={styles.selects}>
+          <FieldSelect
+            label="Filter by"
+            value={draft.field}
+            onChange={(fieldName) => editor.setFilterField(id, fieldName)}
+          />
+          <Select
+            isLabelHidden
+            label={`How to match ${field.label.toLowerCase()}`}
+            options={operatorOptions}
+            value={draft.op}
+            style={styles.operator}
+            onChange={(op) => editor.updateFilter(id, { op })}
+          />
         </View>
         <IconButton
           icon="trash-outline"
@@ -64,6 +55,15 @@ export function FilterCard({ status, row, editor }: FilterCardProps) {
           onPress={() => editor.removeFilter(id)}
         />
       </View>
+      {draft.op !== 'empty' && field.kind !== 'condition' && (
+        <View style={styles.inputs}>
+          <FilterInputs
+            key={row.revision}
+            row={row}
+            onChange={(changes) => editor.updateFilter(id, changes)}
+          />
+        </View>
+      )}
       <FilterSuggestions
         key={draft.field}
         status={status}
@@ -79,9 +79,9 @@ const CARD_PADDING = spacing.sm + spacing.xxs;
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: CARD_PADDING },
-  columns: { flexDirection: 'row', paddingLeft: CARD_PADDING },
-  controls: { flex: 1, gap: spacing.sm },
-  selects: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  header: { flexDirection: 'row', paddingLeft: CARD_PADDING },
+  inputs: { paddingHorizontal: CARD_PADDING },
+  selects: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   operator: { flexGrow: 3 },
   removeButton: { height: sizes.input },
 });

@@ -1,5 +1,5 @@
 import type { Item, Sort } from '@vitrine/domain';
-import { spacing, typography } from '@vitrine/theme';
+import { sizes, spacing, typography } from '@vitrine/theme';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CoverflowCaption } from './CoverflowCaption';
@@ -8,7 +8,11 @@ import { CoverflowCarousel } from './CoverflowCarousel';
 import { getCardSize } from './coverflowGeometry';
 import { useCoverflowPosition } from './useCoverflowPosition';
 
-const CAPTION_HEIGHT = typography.sheetTitle.lineHeight + typography.footnote.lineHeight;
+const TITLE_LINE_HEIGHT = typography.sheetTitle.lineHeight;
+const SINGLE_ROW_CAPTION_HEIGHT = TITLE_LINE_HEIGHT + typography.footnote.lineHeight;
+/** Adds a second line of the title, and the sort and position below. */
+const STACKED_CAPTION_HEIGHT =
+  SINGLE_ROW_CAPTION_HEIGHT + TITLE_LINE_HEIGHT + sizes.touchTarget + spacing.lg;
 
 interface CoverflowProps {
   /** At least one. */
@@ -23,10 +27,13 @@ export function Coverflow({ items, sort, onOpenItem }: CoverflowProps) {
   const coverflow = useCoverflowPosition(items);
   const centerItem = items[coverflow.centerIndex];
 
-  const top = insets.top + spacing.xxl;
+  const isLandscape = width > height;
+  // In portrait the centre card is as wide as the space beside the close button, so it starts below.
+  const top = insets.top + (isLandscape ? spacing.xxl : sizes.headerButton + spacing.xl);
+  const captionHeight = isLandscape ? SINGLE_ROW_CAPTION_HEIGHT : STACKED_CAPTION_HEIGHT;
   const bottomInset = Math.max(insets.bottom, spacing.md) + spacing.xs;
   const availableHeight =
-    height - top - REFLECTION_HEIGHT - CAPTION_HEIGHT * fontScale - bottomInset;
+    height - top - REFLECTION_HEIGHT - captionHeight * fontScale - bottomInset;
   const cardSize = getCardSize(width, availableHeight);
   const spareHeight = availableHeight - cardSize.height;
 
@@ -36,7 +43,7 @@ export function Coverflow({ items, sort, onOpenItem }: CoverflowProps) {
         items={items}
         coverflow={coverflow}
         width={width}
-        floorY={Math.round(top + spareHeight * 0.45 + cardSize.height)}
+        floorY={Math.round(top + spareHeight / 2 + cardSize.height)}
         cardSize={cardSize}
         onOpenItem={onOpenItem}
       />
@@ -51,7 +58,7 @@ export function Coverflow({ items, sort, onOpenItem }: CoverflowProps) {
             item={centerItem}
             sort={sort}
             coverflow={coverflow}
-            isSingleRow={width > height}
+            isSingleRow={isLandscape}
           />
         )}
       </View>

@@ -24,7 +24,7 @@ interface CoverflowCaptionProps {
 export function CoverflowCaption({ item, sort, coverflow, isSingleRow }: CoverflowCaptionProps) {
   const titles = (
     <View style={isSingleRow ? styles.inlineTitles : styles.stackedTitles}>
-      <Text role="heading" variant="sheetTitle" align="center" numberOfLines={isSingleRow ? 1 : 3}>
+      <Text role="heading" variant="sheetTitle" align="center" numberOfLines={isSingleRow ? 1 : 2}>
         {item.catalogDoll.title}
       </Text>
       <Text variant="footnote" color="textSecondary" align="center" numberOfLines={1}>

@@ -5,6 +5,7 @@ import { Text } from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
 import { BarButton } from './BarButton';
 import { ChartCard, type ChartProps } from './ChartCard';
+import { getChartColors } from './chartColors';
 
 const MAX_COLUMN_HEIGHT = 92;
 const MIN_COLUMN_HEIGHT = 3;
@@ -20,12 +21,13 @@ const FITTED_TEXT = {
 
 export function ColumnChart(props: ChartProps) {
   const { bars, maxValue } = props.chart;
-  const { colors } = useTheme();
+  const theme = useTheme();
+  const { strong, medium, faint } = getChartColors(theme);
 
   function getGradient(value: number): [string, string] {
-    if (value === 0) return [colors.border, colors.border];
-    if (value === maxValue) return [colors.primary, colors.primary];
-    return [colors.shelfEdge, colors.shelfTop];
+    if (value === 0) return [theme.colors.border, theme.colors.border];
+    if (value === maxValue) return [strong, strong];
+    return [medium, faint];
   }
 
   return (

@@ -1,18 +1,19 @@
-import { radii, sizes, spacing, type ColorName } from '@vitrine/theme';
+import { radii, sizes, spacing } from '@vitrine/theme';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
 import { BarButton } from './BarButton';
 import { ChartCard, type ChartProps } from './ChartCard';
-
-const SEGMENT_COLORS: ColorName[] = ['primary', 'shelfEdge', 'shelfTop', 'accent', 'text'];
+import { getChartColors } from './chartColors';
 
 /** One bar split into shares. Its legend holds the same buttons, for screen readers too. */
 export function StackedChart(props: ChartProps) {
-  const { colors } = useTheme();
+  const theme = useTheme();
+  const { strong, medium, faint } = getChartColors(theme);
+  const segmentColors = [strong, medium, faint, theme.colors.accent, theme.colors.text];
   const segments = props.chart.bars
-    .map((bar, index) => ({ bar, backgroundColor: colors[SEGMENT_COLORS[index] ?? 'text'] }))
+    .map((bar, index) => ({ bar, backgroundColor: segmentColors[index] }))
     .filter(({ bar }) => bar.value > 0);
 
   return (

@@ -59,7 +59,7 @@ export function ValueCard({ statistics, onSelectFilter }: ValueCardProps) {
             />
           )}
         </View>
-        {hasRoomForFan && <PhotoFan items={mostValuableItems} />}
+        {hasRoomForFan && mostValuableItems.length > 0 && <PhotoFan items={mostValuableItems} />}
       </View>
 
       <View style={styles.comparison}>

@@ -21,21 +21,33 @@ export function createKeyComparator(direction: SortDirection): EntryComparator {
   };
 }
 
-/** Merges two lists that are each ordered under `compare`. */
+function findInsertionIndex(
+  entries: readonly IndexEntry[],
+  entry: IndexEntry,
+  compare: EntryComparator,
+): number {
+  let low = 0;
+  let high = entries.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (compare(entries[middle] as IndexEntry, entry) < 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Merges two lists that are each ordered under `compare`, with one binary search per added entry. */
 export function mergeEntries(
   existingEntries: readonly IndexEntry[],
   addedEntries: readonly IndexEntry[],
   compare: EntryComparator,
 ): IndexEntry[] {
   const mergedEntries: IndexEntry[] = [];
-  let addedIndex = 0;
-  let addedEntry = addedEntries[0];
-  for (const entry of existingEntries) {
-    while (addedEntry !== undefined && compare(addedEntry, entry) < 0) {
-      mergedEntries.push(addedEntry);
-      addedEntry = addedEntries[++addedIndex];
-    }
-    mergedEntries.push(entry);
+  let index = 0;
+  for (const addedEntry of addedEntries) {
+    const insertionIndex = findInsertionIndex(existingEntries, addedEntry, compare);
+    while (index < insertionIndex) mergedEntries.push(existingEntries[index++] as IndexEntry);
+    mergedEntries.push(addedEntry);
   }
-  return mergedEntries.concat(addedEntries.slice(addedIndex));
+  return mergedEntries.concat(existingEntries.slice(index));
 }

@@ -1,3 +1,4 @@
+import { once, takeWhile } from 'es-toolkit';
 import { FIELDS } from '../fields';
 import type { Item } from '../items/item';
 import { tokenizeText } from '../values/text';
@@ -8,42 +9,59 @@ const TEXT_VALUE_GETTERS = FIELDS.filter(({ kind }) => kind === 'text' || kind =
   (field) => field.getValue,
 );
 
-/** Returns the substrings that an item must hold, the longest and so most selective first. */
+/** Items and a parallel array of their search keys, which is built when a scan first needs it. */
+interface Candidates {
+  items: readonly Item[];
+  getSearchKeys: () => readonly string[];
+}
+
+/** Returns the substrings that an item's search key must hold. */
 function createSearchTerms(searchText: string): string[] {
   const words = tokenizeText(searchText);
-  if (words.length > 0) return words.sort((first, second) => second.length - first.length);
+  if (words.length > 0) return words;
   // Text without letters or digits, such as "#" or an emoji, is searched as typed.
   const symbols = normalizeText(searchText);
   return symbols === '' ? [] : [symbols];
 }
 
-/** Searches entries. A keystroke that extends the search scans only the previous matches. */
+function selectMatches({ items, getSearchKeys }: Candidates, term: string): Candidates {
+  const searchKeys = getSearchKeys();
+  return {
+    items: items.filter((_item, index) => searchKeys[index]?.includes(term)),
+    getSearchKeys: once(() => searchKeys.filter((searchKey) => searchKey.includes(term))),
+  };
+}
+
+/** Searches entries. A keystroke changes only the last term, so earlier terms are reused. */
 export class EntrySearcher {
   private entries: readonly IndexEntry[] = [];
-  private terms: readonly string[] = [];
-  private matches: readonly IndexEntry[] = [];
+  private allCandidates: Candidates = { items: [], getSearchKeys: () => [] };
+  /** What was left after each term of the previous search. */
+  private steps: { term: string; matches: Candidates }[] = [];
 
   constructor(private readonly normalize: TextNormalizer) {}
 
-  /** Keeps the order of `entries`. Returns the same array while the input is equivalent. */
-  searchEntries(entries: readonly IndexEntry[], searchText: string): readonly IndexEntry[] {
-    const terms = createSearchTerms(searchText);
-    const isNarrowing =
-      entries === this.entries &&
-      this.terms.every((previousTerm) => terms.some((term) => term.includes(previousTerm)));
-
-    let matches = isNarrowing ? this.matches : entries;
-    for (const term of terms) {
-      if (isNarrowing && this.terms.includes(term)) continue;
-      matches = matches.filter((entry) =>
-        (entry.searchKey ??= this.createSearchKey(entry.item)).includes(term),
-      );
+  /** Returns the items of the matching entries, in the order of `entries`. */
+  searchEntries(entries: readonly IndexEntry[], searchText: string): readonly Item[] {
+    if (entries !== this.entries) {
+      this.entries = entries;
+      this.allCandidates = {
+        items: entries.map((entry) => entry.item),
+        getSearchKeys: once(() =>
+          entries.map((entry) => (entry.searchKey ??= this.createSearchKey(entry.item))),
+        ),
+      };
+      this.steps = [];
     }
 
-    this.entries = entries;
-    this.terms = terms;
-    this.matches = matches;
-    return matches;
+    const terms = createSearchTerms(searchText);
+    this.steps = takeWhile(this.steps, (step, index) => step.term === terms[index]);
+    let matches = this.steps.at(-1)?.matches ?? this.allCandidates;
+    for (const term of terms.slice(this.steps.length)) {
+      matches = selectMatches(matches, term);
+      this.steps.push({ term, matches });
+    }
+    return matches.items;
   }
 
   private createSearchKey(item: Item): string {

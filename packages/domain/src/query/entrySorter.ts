@@ -1,6 +1,7 @@
 import { FIELDS_BY_NAME, type FieldName } from '../fields';
 import { CONDITIONS, type Item } from '../items/item';
 import { createTextSortKey, createTitleSortKey } from '../values/sortKey';
+import { diffItems } from './diffItems';
 import { compareTieBreakers, createKeyComparator, mergeEntries } from './entryOrder';
 import { createIndexEntry, type IndexEntry, type SortKey } from './indexEntry';
 import { memoizeText } from './memoizeText';
@@ -21,7 +22,13 @@ export class EntrySorter {
     const orderId = `${sort.field} ${sort.direction} ${ignoreArticles}`;
     if (items === this.items && orderId === this.orderId) return this.sortedEntries;
 
-    const { addedEntries, removedEntries } = this.replaceItems(items);
+    const { addedItems, removedItems } = diffItems(this.items, items);
+    const addedEntries = addedItems.map(createIndexEntry).sort(compareTieBreakers);
+    const omitRemoved = (entries: IndexEntry[]) =>
+      removedItems.size === 0 ? entries : entries.filter((entry) => !removedItems.has(entry.item));
+    this.entries = mergeEntries(omitRemoved(this.entries), addedEntries, compareTieBreakers);
+    this.items = items;
+
     const getSortKey = this.createSortKeyGetter(sort.field, ignoreArticles);
     const compareKeys = createKeyComparator(sort.direction);
     const sortEntries = (entries: IndexEntry[]) => {
@@ -31,7 +38,7 @@ export class EntrySorter {
 
     if (orderId === this.orderId) {
       this.sortedEntries = mergeEntries(
-        this.sortedEntries.filter((entry) => !removedEntries.has(entry)),
+        omitRemoved(this.sortedEntries),
         sortEntries(addedEntries),
         (first, second) => compareKeys(first, second) || compareTieBreakers(first, second),
       );
@@ -40,22 +47,6 @@ export class EntrySorter {
       this.orderId = orderId;
     }
     return this.sortedEntries;
-  }
-
-  private replaceItems(items: readonly Item[]) {
-    const removedEntries = new Set<IndexEntry>();
-    if (items === this.items) return { addedEntries: [], removedEntries };
-
-    const addedItems = new Set(items);
-    const keptEntries: IndexEntry[] = [];
-    for (const entry of this.entries) {
-      if (addedItems.delete(entry.item)) keptEntries.push(entry);
-      else removedEntries.add(entry);
-    }
-    const addedEntries = Array.from(addedItems, createIndexEntry).sort(compareTieBreakers);
-    this.entries = mergeEntries(keptEntries, addedEntries, compareTieBreakers);
-    this.items = items;
-    return { addedEntries, removedEntries };
   }
 
   private createSortKeyGetter(

@@ -60,8 +60,9 @@ export function suggestFilters(
 ): FilterSuggestion[] {
   const field = FIELDS_BY_NAME[draft.field];
   if (draft.op === 'empty' || field.kind === 'longText') return [];
-  if (draft.op === 'between' && field.kind !== 'money' && field.kind !== 'integer') {
-    return suggestPeriods(field, valueCounts);
+  if (draft.op === 'between') {
+    const hasPeriods = field.kind !== 'money' && field.kind !== 'integer';
+    return hasPeriods ? suggestPeriods(field, valueCounts) : [];
   }
   return selectValues(field, draft.text, valueCounts).map(({ value, count }) => ({
     label: formatFilterValue(field, value, formatters),

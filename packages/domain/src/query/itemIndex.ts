@@ -25,10 +25,10 @@ export class ItemIndex {
   };
 
   /** Returns the items that match `query`, in its order. */
-  selectItems(items: readonly Item[], query: ItemQuery, ignoreArticles: boolean): Item[] {
+  selectItems(items: readonly Item[], query: ItemQuery, ignoreArticles: boolean): readonly Item[] {
     const sortedEntries = this.sorter.sortItems(items, query.sort, ignoreArticles);
     const filteredEntries = this.filterEntries(sortedEntries, query.filters);
-    return this.searcher.searchEntries(filteredEntries, query.searchText).map(({ item }) => item);
+    return this.searcher.searchEntries(filteredEntries, query.searchText);
   }
 
   private filterEntries(input: readonly IndexEntry[], filters: readonly Filter[]) {
