@@ -152,7 +152,10 @@ export function describeMediaStoreContract(createStore) {
     const counter = { count: MAX_UPLOADS_PER_HOUR, windowEndsAt: retryAt };
     await writeDocuments([[`users/${account.uid}/rateCounters/upload`, counter]]);
 
-    expect(await uploadBytes(await createJpeg())).toEqual({ kind: 'rateLimited', retryAt });
+    expect(await uploadBytes(await createJpeg())).toEqual({
+      kind: 'rateLimited',
+      message: 'You have reached the limit of 600 photos an hour. Try again in 10 minutes.',
+    });
   });
 
   test('a retry with the same bytes succeeds', async () => {

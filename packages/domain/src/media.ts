@@ -12,7 +12,7 @@ export interface UploadOptions {
 export type MediaResult =
   | { kind: 'ok' }
   | { kind: 'offline' }
-  | { kind: 'rateLimited'; retryAt: number }
+  | { kind: 'rateLimited'; message: string }
   | { kind: 'rejected'; message: string };
 
 /** Stores an original and its thumbnail under a random, immutable key. */

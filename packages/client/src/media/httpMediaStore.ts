@@ -1,5 +1,4 @@
 import {
-  callableErrorDetailsSchema,
   getPhotoPath,
   joinUrl,
   MAX_PHOTO_BYTES,
@@ -10,6 +9,7 @@ import {
 import axios, { type AxiosRequestConfig } from 'axios';
 import { debounce, withTimeout } from 'es-toolkit';
 import { z } from 'zod';
+import { parseErrorDetails } from '../requests/convertToFailure';
 
 export interface HttpMediaStoreOptions {
   /** The address of the `media` function. */
@@ -25,15 +25,13 @@ export interface HttpMediaStoreOptions {
 // Covers what follows the last progress event: the socket buffer, a cold start and the resizing.
 const DEFAULT_IDLE_TIMEOUT_MS = 60_000;
 
-const errorBodySchema = z.object({ error: z.object({ details: callableErrorDetailsSchema }) });
+const errorBodySchema = z.object({ error: z.object({ details: z.unknown() }) });
 
 function parseResponse(status: number, body: unknown): MediaResult {
   // A captive portal also answers with status 200, but not with the function's body.
   if (status === 200 && z.object({}).safeParse(body).success) return { kind: 'ok' };
-  const { retryAt, userMessage } = errorBodySchema.safeParse(body).data?.error.details ?? {};
-  if (retryAt !== undefined) return { kind: 'rateLimited', retryAt };
-  if (userMessage !== undefined) return { kind: 'rejected', message: userMessage };
-  return { kind: 'offline' };
+  const details = errorBodySchema.safeParse(body).data?.error.details;
+  return parseErrorDetails(details) ?? { kind: 'offline' };
 }
 
 /** Creates the `MediaStore` that writes through the `media` function and reads from the bucket. */

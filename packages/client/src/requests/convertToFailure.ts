@@ -13,10 +13,16 @@ const FIRESTORE_REJECTION_CODES = ['permission-denied', 'invalid-argument', 'not
 // The Functions SDK sends no token when its refresh fails, which the server calls unauthenticated.
 const FUNCTIONS_CONNECTION_CODES = ['functions/deadline-exceeded', 'functions/unauthenticated'];
 
+/** Returns the failure that the `details` of a Cloud Function's error explain, if they do. */
+export function parseErrorDetails(details: unknown): RequestFailure | null {
+  const { userMessage, retryAt } = callableErrorDetailsSchema.safeParse(details).data ?? {};
+  if (userMessage === undefined) return null;
+  return { kind: retryAt === undefined ? 'rejected' : 'rateLimited', message: userMessage };
+}
+
 function convertFunctionsError(error: FunctionsError): RequestFailure {
-  const details = callableErrorDetailsSchema.safeParse(error.details).data;
-  if (details?.retryAt !== undefined) return { kind: 'rateLimited', retryAt: details.retryAt };
-  if (details?.userMessage !== undefined) return { kind: 'rejected', message: details.userMessage };
+  const explainedFailure = parseErrorDetails(error.details);
+  if (explainedFailure) return explainedFailure;
 
   // A failed fetch has the same code as a server fault; only its HTTP status of 0 differs.
   const hasNoResponse = error.message.endsWith('[0]');
