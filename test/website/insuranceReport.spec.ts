@@ -54,10 +54,20 @@ test('the report is printed with its photos loaded', async ({ page }) => {
   expect((await printReport(page)).loadedImageCount).toBe(1);
 });
 
-test('printing the report closes its dialog and removes its frame', async ({ page }) => {
+test('printing the report closes its dialog', async ({ page }) => {
   await openSite(page, { items: [buildItem()], products: ['export'] });
 
   await printReport(page);
 
-  await expect(page.locator('dialog, iframe')).toHaveCount(0);
+  await expect(page.locator('dialog')).toHaveCount(0);
+});
+
+test('the printed document is removed at the next input', async ({ page }) => {
+  await openSite(page, { items: [buildItem()], products: ['export'] });
+  await printReport(page);
+  await page.locator('dialog').waitFor({ state: 'detached' });
+
+  await page.keyboard.press('Tab');
+
+  await expect(page.locator('iframe')).toHaveCount(0);
 });

@@ -18,15 +18,16 @@ export const reportPrinter: ReportPrinter = {
       document.body.append(Object.assign(frame, { title, srcdoc: html, onload: resolve }));
     });
 
+    // Browsers suggest the top document's title as the file name.
     const pageTitle = document.title;
-    const frameWindow = frame.contentWindow as Window;
-    await new Promise((resolve) => {
-      frameWindow.addEventListener('afterprint', resolve);
-      // Browsers suggest the top document's title as the file name.
-      document.title = title;
-      frameWindow.print();
-    });
+    document.title = title;
+    frame.contentWindow?.print();
     document.title = pageTitle;
-    frame.remove();
+
+    // In some browsers `print` returns while its dialog still reads the frame, and `afterprint` is
+    // not always sent. Input in the page proves that the dialog has closed.
+    for (const eventName of ['pointerdown', 'keydown']) {
+      document.addEventListener(eventName, () => frame.remove(), { once: true });
+    }
   },
 };

@@ -10,7 +10,7 @@ const ROWS_HEIGHT_PER_PAGE = 9 * MIN_ROW_HEIGHT;
 const SUMMARY_HEIGHT = 3 * MIN_ROW_HEIGHT;
 
 /** Underestimates, so that a page has room to spare in any font. */
-const CHARACTERS_PER_LINE = { title: 30, identity: 43, location: 14 };
+const CHARACTERS_PER_LINE = { title: 26, identity: 38, location: 13 };
 const FULL_WIDTH_CHARACTER = /[\u1100-\u11FF\u2E80-\uD7FF\uFF00-\uFF60]/g;
 
 function estimateLineCount(text: string, charactersPerLine: number): number {
