@@ -72,16 +72,19 @@ describe('importDolls', () => {
     expect(await listCatalogDolls()).toEqual([storedDoll]);
   });
 
-  test('matches a doll by its original title after a correction', async () => {
-    const doll = await createCatalogDoll(createTestId(), { brand });
-    await editDoll(createTestId(), doll, { title: 'Apple Blossom Girl' });
+  test.each(['Apple Girl', 'Apple Blossom Girl'])(
+    'matches a corrected doll by the title %j',
+    async (title) => {
+      const doll = await createCatalogDoll(createTestId(), { brand });
+      await editDoll(createTestId(), doll, { title: 'Apple Blossom Girl' });
 
-    await importRows([{ title: 'Apple Girl' }]);
+      await importRows([{ title }]);
 
-    expect(await listItems()).toMatchObject([
-      { dollId: doll.id, catalogDoll: { title: 'Apple Blossom Girl' } },
-    ]);
-  });
+      expect(await listItems()).toMatchObject([
+        { dollId: doll.id, catalogDoll: { title: 'Apple Blossom Girl' } },
+      ]);
+    },
+  );
 
   test('prefers the doll ID to the match key', async () => {
     await createCatalogDoll(createTestId(), { brand });

@@ -6,7 +6,7 @@ import { getDollReference } from '../shared/references';
 
 const MAX_IN_FILTER_VALUE_COUNT = 30;
 /** Leaves out `searchPrefixes`, the largest part of a document. */
-export const DOLL_FIELD_MASK = [...CATALOG_FIELD_NAMES, 'version', 'matchKey'];
+export const DOLL_FIELD_MASK = [...CATALOG_FIELD_NAMES, 'version'];
 
 async function readDollsById(firestore: Firestore, dollIds: string[]) {
   const references = uniq(dollIds).map((dollId) => getDollReference(firestore, dollId));
@@ -19,32 +19,42 @@ async function readDollsById(firestore: Firestore, dollIds: string[]) {
   );
 }
 
-async function readDollsByMatchKey(firestore: Firestore, matchKeys: string[]) {
-  const catalog = firestore.collection('catalog').select(...DOLL_FIELD_MASK);
+async function readDollsByKey(firestore: Firestore, keyFieldName: string, matchKeys: string[]) {
+  const catalog = firestore.collection('catalog').select(...DOLL_FIELD_MASK, keyFieldName);
   const pages = await Promise.all(
     chunk(uniq(matchKeys), MAX_IN_FILTER_VALUE_COUNT).map((keys) =>
-      catalog.where('matchKey', 'in', keys).get(),
+      catalog.where(keyFieldName, 'in', keys).get(),
     ),
   );
   // Results are ordered by ID, so every import picks the same one of several dolls with a key.
   const snapshots = pages.flatMap((page) => page.docs);
-  return new Map(snapshots.map((doll) => [String(doll.get('matchKey')), parseDollDocument(doll)]));
+  return new Map(
+    snapshots.map((doll) => [String(doll.get(keyFieldName)), parseDollDocument(doll)]),
+  );
 }
 
-/** Returns the catalog doll of each lookup: by its ID if that exists, else by its match key. */
+/**
+ * Returns the catalog doll of each lookup: by its ID, else by the key that a doll was created
+ * with, else by the key that a doll has after its corrections.
+ */
 export async function findCatalogDolls(
   firestore: Firestore,
   lookups: DollLookup[],
 ): Promise<(CatalogDoll | null)[]> {
-  const dollsById = await readDollsById(
-    firestore,
-    lookups.flatMap(({ dollId }) => dollId ?? []),
-  );
-  const dollsByMatchKey = await readDollsByMatchKey(
-    firestore,
-    lookups.filter(({ dollId }) => !dollsById.has(dollId ?? '')).map(({ matchKey }) => matchKey),
-  );
+  const dollIds = lookups.flatMap(({ dollId }) => dollId ?? []);
+  const dollsById = await readDollsById(firestore, dollIds);
+  const matchKeys = lookups
+    .filter(({ dollId }) => !dollsById.has(dollId ?? ''))
+    .map(({ matchKey }) => matchKey);
+  const [dollsByOriginalKey, dollsByCurrentKey] = await Promise.all([
+    readDollsByKey(firestore, 'matchKey', matchKeys),
+    readDollsByKey(firestore, 'currentMatchKey', matchKeys),
+  ]);
   return lookups.map(
-    ({ dollId, matchKey }) => dollsById.get(dollId ?? '') ?? dollsByMatchKey.get(matchKey) ?? null,
+    ({ dollId, matchKey }) =>
+      dollsById.get(dollId ?? '') ??
+      dollsByOriginalKey.get(matchKey) ??
+      dollsByCurrentKey.get(matchKey) ??
+      null,
   );
 }

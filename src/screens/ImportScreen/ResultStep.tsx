@@ -69,7 +69,7 @@ export function ResultStep({ run, onMatchAgain, onDone }: ResultStepProps) {
         <Button
           label={mainAction.label}
           variant={status === 'importing' ? 'secondary' : 'primary'}
-          isLoading={status === 'undoing'}
+          isLoading={result.isMainActionPending}
           onPress={mainAction.perform ?? leaveResult}
         />
       </ActionBar>

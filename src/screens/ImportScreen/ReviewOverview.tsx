@@ -32,11 +32,15 @@ function SharingCard({ notice }: { notice: SharingNotice }) {
 }
 
 function NoticeList({ notices }: { notices: string[] }) {
-  return notices.map((notice, index) => (
-    <Text key={index} variant="footnote">
-      {notice}
-    </Text>
-  ));
+  return (
+    <View style={styles.notices}>
+      {notices.map((notice, index) => (
+        <Text key={index} variant="footnote">
+          {notice}
+        </Text>
+      ))}
+    </View>
+  );
 }
 
 /** Everything that the review says above its list of dolls. */
@@ -75,6 +79,7 @@ export function ReviewOverview({ review }: { review: ReviewedPlan }) {
 
 const styles = StyleSheet.create({
   overview: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  notices: { gap: spacing.sm, paddingVertical: spacing.xs },
   fields: { gap: spacing.sm, padding: spacing.md },
   field: { flexDirection: 'row', gap: spacing.md },
   fieldLabel: { flex: 1 },

@@ -25,6 +25,7 @@ export interface ImportRunState {
   sentCount: number;
   addedDolls: ImportedDoll[];
   removedCount: number;
+  isPauseRequested: boolean;
   /** Why the run is interrupted; null if the user paused it. */
   failure: RequestFailure | null;
 }
@@ -40,9 +41,9 @@ export function createImportRun(session: Session, plan: ImportPlan) {
     sentCount: 0,
     addedDolls: [],
     removedCount: 0,
+    isPauseRequested: false,
     failure: null,
   }));
-  let isPauseRequested = false;
 
   async function sendNextBatch(): Promise<RequestFailure | null> {
     const { sentCount, addedDolls } = store.getState();
@@ -85,18 +86,20 @@ export function createImportRun(session: Session, plan: ImportPlan) {
 
     /** Starts the import, or continues it with the first batch that was not acknowledged. */
     async sendDolls(): Promise<void> {
-      isPauseRequested = false;
+      store.setState({ isPauseRequested: false });
       if (store.getState().status !== 'interrupted') return;
       store.setState({ status: 'importing', failure: null });
       let failure: RequestFailure | null = null;
-      while (hasUnsentDolls() && !failure && !isPauseRequested) failure = await sendNextBatch();
+      while (hasUnsentDolls() && !failure && !store.getState().isPauseRequested) {
+        failure = await sendNextBatch();
+      }
       session.restartSync();
       store.setState({ status: hasUnsentDolls() ? 'interrupted' : 'imported', failure });
     },
 
     /** Takes effect after the batch in flight. */
     requestPause(): void {
-      isPauseRequested = true;
+      store.setState({ isPauseRequested: true });
     },
 
     async undoImport(): Promise<void> {

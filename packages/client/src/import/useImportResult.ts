@@ -14,6 +14,7 @@ export interface ImportResult extends ImportRunWording {
   status: ImportRunStatus;
   /** `perform` is null where the button leads away: to the dolls, or back to the columns. */
   mainAction: { label: string; perform: (() => void) | null };
+  isMainActionPending: boolean;
   canUndo: boolean;
   /** The list to open afterwards: the wishlist if every added doll is on it. */
   mainStatus: ItemStatus;
@@ -47,6 +48,7 @@ export function useImportResult(run: ImportRun): ImportResult {
     ...describeImportRun(run, state),
     status,
     mainAction: getMainAction(run, status),
+    isMainActionPending: status === 'undoing' || (status === 'importing' && state.isPauseRequested),
     mainStatus:
       addedDolls.length > 0 && addedDolls.every((doll) => doll.status === 'wishlist')
         ? 'wishlist'

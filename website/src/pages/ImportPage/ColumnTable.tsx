@@ -6,11 +6,6 @@ import { SelectField } from '../../components/Field';
 import { Icon } from '../../components/Icon';
 import styles from './ColumnTable.module.css';
 
-const TARGET_OPTIONS = IMPORT_TARGET_OPTIONS.map(({ value, label, isShared }) => ({
-  value,
-  label: isShared ? `${label} (shared)` : label,
-}));
-
 export function ColumnTable({ mapping }: { mapping: ColumnMapping }) {
   return (
     <Card>
@@ -36,7 +31,7 @@ export function ColumnTable({ mapping }: { mapping: ColumnMapping }) {
                 <SelectField
                   label={`${label} goes into`}
                   isLabelHidden
-                  options={TARGET_OPTIONS}
+                  options={IMPORT_TARGET_OPTIONS}
                   value={mapping.settings.targets[index] ?? 'skip'}
                   onChange={(target) => mapping.setTarget(index, target)}
                 />

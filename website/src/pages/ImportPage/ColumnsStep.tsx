@@ -52,8 +52,8 @@ export function ColumnsStep({ flow, mapping, errors, onChangeFile }: ColumnsStep
       {errors.title && <Banner tone="danger">{errors.title}</Banner>}
       <MappingOptions mapping={mapping} errors={errors} />
       <ColumnTable mapping={mapping} />
+      <p className={styles.footnote}>{IMPORT_WORDING.mappingFootnote}</p>
       <div className={styles.actions}>
-        <p className={styles.footnote}>{IMPORT_WORDING.mappingFootnote}</p>
         <Button size="large" disabled={flow.isReading} onClick={showReview}>
           {mapping.previewLabel}
         </Button>

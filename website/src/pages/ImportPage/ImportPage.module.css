@@ -35,19 +35,17 @@
 
 .actions {
   position: sticky;
-  bottom: var(--space-lg);
+  bottom: 0;
   display: flex;
   flex-wrap: wrap;
-  align-items: center;
   justify-content: flex-end;
   gap: var(--space-md);
-  padding: var(--space-md) var(--space-lg);
-  border: var(--hairline);
-  border-radius: var(--radius-card);
-  background: var(--color-surface);
-  box-shadow: var(--shadow-medium);
+  padding-block: var(--space-md);
+  border-top: var(--hairline);
+  background: var(--color-background);
 }
 
-.actions p {
-  flex: 1 1 14rem;
+.actions > :last-child {
+  flex: 1;
+  max-width: 20rem;
 }

@@ -13,11 +13,16 @@ const BADGE_LOOKS = {
   inAccount: { tone: 'neutral', icon: checkmarkDone },
 } as const;
 
-export function PlannedDollList({ dolls }: { dolls: readonly PlannedDoll[] }) {
+interface PlannedDollListProps {
+  title: string | undefined;
+  dolls: readonly PlannedDoll[];
+}
+
+export function PlannedDollList({ title, dolls }: PlannedDollListProps) {
   const { visibleValues, hasMore, showMore } = usePagedList(dolls);
   if (dolls.length === 0) return null;
   return (
-    <Card>
+    <Card title={title}>
       <ul className={styles.dolls} aria-label="Dolls in the file">
         {visibleValues.map((plannedDoll) => {
           const { doll, imageKey, matchLabel, amountLabel } = describePlannedDoll(plannedDoll);

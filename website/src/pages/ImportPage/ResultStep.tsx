@@ -52,7 +52,7 @@ export function ResultStep({ run, onMatchAgain }: { run: ImportRun; onMatchAgain
             <Button
               size="large"
               variant={status === 'importing' ? 'secondary' : 'primary'}
-              isLoading={status === 'undoing'}
+              isLoading={result.isMainActionPending}
               onClick={mainAction.perform ?? onMatchAgain}
             >
               {mainAction.label}

@@ -53,6 +53,6 @@
   gap: var(--space-xs);
 }
 
-.totals {
-  font: var(--font-body-strong);
+.notice {
+  padding-block: var(--space-xs);
 }

@@ -11,7 +11,11 @@ import { RejectedRowsBanner } from './RejectedRowsBanner';
 import styles from './ReviewStep.module.css';
 
 function NoticeList({ notices }: { notices: string[] }) {
-  return notices.map((notice, index) => <p key={index}>{notice}</p>);
+  return notices.map((notice, index) => (
+    <p key={index} className={styles.notice}>
+      {notice}
+    </p>
+  ));
 }
 
 interface ReviewStepProps {
@@ -52,9 +56,11 @@ export function ReviewStep({ review, onBack, onImport }: ReviewStepProps) {
           <NoticeList notices={rowNotices} />
         </Banner>
       )}
-      <PlannedDollList dolls={plan.dolls} />
+      <PlannedDollList
+        title={review.canImport ? review.totalsText : undefined}
+        dolls={plan.dolls}
+      />
       <div className={pageStyles.actions}>
-        <p className={styles.totals}>{review.canImport && review.totalsText}</p>
         <Button size="large" variant="secondary" onClick={onBack}>
           Back
         </Button>

@@ -3,8 +3,8 @@ import type { Item } from '../../items/item';
 import { forEachInSlices } from '../../timeSlicing';
 
 /**
- * Indexes `items` by doll ID and by the match key of their current catalog fields. The catalog's
- * own key dates from a doll's creation, so it misses a row that has a corrected title.
+ * Indexes `items` by doll ID and by match key. It spares a catalog lookup, and picks the user's own
+ * doll when several catalog dolls have one key.
  */
 export async function createAccountIndex(items: readonly Item[]): Promise<Map<string, Item>> {
   const index = new Map<string, Item>();
