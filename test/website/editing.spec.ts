@@ -77,7 +77,7 @@ test('Back asks before it discards typed text', async ({ page }) => {
   await editStorageLocation(page, 'Attic');
 
   await page.evaluate(() => history.back());
-  await getButton(page, 'Discard').click();
+  await getButton(page, 'Discard changes').click();
 
   await expect(getPanel(page)).toBeHidden();
 });

@@ -9,6 +9,7 @@ import {
   getButton,
   getPanel,
   openDoll,
+  openPage,
   openSite,
   test,
 } from './site';
@@ -85,6 +86,17 @@ test('offline is read-only, even with the Offline pack', async ({ page }) => {
   for (const name of ['Edit personal details', 'Edit catalog details', 'Add a photo', 'Remove']) {
     await expect(getButton(page, name)).toBeDisabled();
   }
+});
+
+test('a page that cannot be downloaded offline leaves the collection usable', async ({ page }) => {
+  await openSite(page, { items: [buildItem()] }, '/settings');
+  await page.context().setOffline(true);
+
+  await page.getByRole('link', { name: 'Import' }).click();
+  await expect(page.getByText('Check your connection')).toBeVisible();
+  await openPage(page, 'Collection');
+
+  await expectDolls(page, ['Apple Girl']);
 });
 
 test('changes made meanwhile arrive after reconnecting', async ({ page }) => {

@@ -51,3 +51,4 @@ export * from './browsing/randomPick';
 export * from './browsing/shareText';
 export * from './report/insuranceReport';
 export * from './report/renderReportHtml';
+export * from './forms/discardWording';

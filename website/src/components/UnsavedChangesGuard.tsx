@@ -1,12 +1,6 @@
+import { DISCARD_WORDING } from '@vitrine/domain';
 import { useBeforeUnload, useBlocker } from 'react-router';
 import { ConfirmDialog } from './ConfirmDialog';
-
-export const DISCARD_WORDING = {
-  title: 'Discard your changes?',
-  message: 'What you entered has not been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-};
 
 interface UnsavedChangesGuardProps {
   wording?: typeof DISCARD_WORDING;

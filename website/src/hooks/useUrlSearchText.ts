@@ -1,9 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useLocation, useNavigationType, useSearchParams } from 'react-router';
-import { SEARCH_TEXT_PARAMETER } from '../navigation/urls';
-
-// Safari throws when a page replaces its history entry too often.
-const URL_UPDATE_DELAY_MS = 300;
+import { SEARCH_TEXT_PARAMETER, URL_UPDATE_DELAY_MS } from '../navigation/urls';
 
 /** The text of a search box. It changes at once, and the URL follows when typing pauses. */
 export function useUrlSearchText(): [string, (text: string) => void] {

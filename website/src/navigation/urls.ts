@@ -11,6 +11,8 @@ import {
 import { attempt, isEqual } from 'es-toolkit';
 
 export const SEARCH_TEXT_PARAMETER = 'q';
+/** The URL follows typing after this pause, since Safari throws on frequent history updates. */
+export const URL_UPDATE_DELAY_MS = 300;
 
 /** The state of a list page that its URL holds. */
 export interface ListState extends ItemQuery {

@@ -18,12 +18,18 @@ export const ACCOUNT_FLOWS: Flow[] = [
   {
     name: 'settings',
     path: '/settings',
+    expectedErrors: [/dynamically imported module|Unable to preload/],
     account: { products: PRODUCTS },
-    async run({ page, capture }) {
+    async run({ page, network, capture }) {
       await waitForText(page, 'Download CSV');
       await capture('with-packs');
       await clickButton(page, 'Delete account');
       await capture('deletion');
+      await clickButton(page, 'Cancel');
+      await network.goOffline();
+      await clickLink(page, 'Import');
+      await waitForText(page, 'Page not shown');
+      await capture('page-error');
     },
   },
   {

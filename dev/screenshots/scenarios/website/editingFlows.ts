@@ -43,7 +43,7 @@ export const EDITING_FLOWS: Flow[] = [
       await capture('invalid');
       await clickButton(page, 'Cancel');
       await capture('discard');
-      await clickButton(page, 'Discard');
+      await clickButton(page, 'Discard changes');
 
       await page.locator('input[type=file]').setInputFiles(PHOTO_PATH);
       await page.getByRole('button', { name: 'My photo 1' }).waitFor();

@@ -1,11 +1,12 @@
 import { useConnection, type ConflictPrompt } from '@vitrine/client';
+import { DISCARD_WORDING } from '@vitrine/domain';
 import { cloudOfflineOutline } from 'ionicons/icons';
 import { useState, type ReactNode } from 'react';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { Dialog } from '../Dialog';
-import { DISCARD_WORDING, UnsavedChangesGuard } from '../UnsavedChangesGuard';
+import { UnsavedChangesGuard } from '../UnsavedChangesGuard';
 import { ConflictDialog } from './ConflictDialog';
 import styles from './EditorDialog.module.css';
 

@@ -56,7 +56,7 @@ const DollTile = memo(function DollTile({ item, isOpen }: { item: Item; isOpen: 
     <>
       <DollLink item={item} isOpen={isOpen} className={styles.tile}>
         <div className={styles.frame}>
-          <DollPhoto doll={doll} imageKey={getCoverImageKey(item)} hasLabel />
+          <DollPhoto doll={doll} imageKey={getCoverImageKey(item)} />
         </div>
         <div className={styles.caption}>
           <strong>{doll.title}</strong>

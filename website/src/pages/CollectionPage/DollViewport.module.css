@@ -1,6 +1,6 @@
 .viewport {
   flex: 1;
-  min-height: 0;
+  min-height: 16rem;
   overflow: hidden auto;
   overflow-anchor: none;
   contain: strict;

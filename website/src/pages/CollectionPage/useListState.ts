@@ -23,7 +23,9 @@ export function useListState(status: ItemStatus) {
   async function updateState(changes: Partial<ListState>) {
     const state = { ...query, viewMode, dollId };
     // Completes the current entry first, so that Back restores its view and its latest text.
-    await navigate(createListUrl(status, state), { replace: true });
+    if (urlState.searchText !== searchText || (changes.viewMode && urlState.viewMode === null)) {
+      await navigate(createListUrl(status, state), { replace: true });
+    }
     await navigate(createListUrl(status, { ...state, ...changes }));
   }
 

@@ -5,6 +5,7 @@
   a {
     --bar-color: color-mix(in srgb, var(--color-primary) 60%, var(--color-shelf-top));
 
+    position: relative;
     border-radius: var(--radius-thumbnail);
 
     &[data-is-longest='true'] {

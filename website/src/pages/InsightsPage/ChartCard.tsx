@@ -33,16 +33,16 @@ export function ChartCard({ chart, direction = 'rows' }: ChartCardProps) {
               <li key={bar.label}>
                 <Link
                   to={createListUrl('owned', { filters: [bar.filter] })}
-                  aria-label={description}
                   title={description}
                   data-is-longest={fraction === 1}
                   style={{ '--fraction': fraction } as CSSProperties}
                 >
-                  <span className={styles.label}>
+                  <span className="visually-hidden">{description}</span>
+                  <span className={styles.label} aria-hidden>
                     {direction === 'rows' ? bar.label : bar.shortLabel}
                   </span>
                   <span className={styles.bar} />
-                  <b>{valueText}</b>
+                  <b aria-hidden>{valueText}</b>
                 </Link>
               </li>
             );
