@@ -8,6 +8,7 @@ import { orientationMonitor } from '../../src/services/orientationMonitor';
 import { createFakeAccelerometer } from '../../test/helpers/fakes/fakeAccelerometer';
 import { ID_TOKEN_PARAMETER } from '../testLogins';
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
+import './browser/coveredScreens.css';
 import { createFileStores } from './browser/fileStores';
 import { photoEncoder } from './browser/photoEncoder';
 import { documentPicker, photoPicker } from './browser/pickers';

@@ -16,8 +16,8 @@ import { TextLink } from './TextLink';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 10_000;
-/** Clears the tab bar and an `ActionBar`. */
-const BOTTOM_BAR_CLEARANCE = sizes.button + spacing.xl;
+/** Clears the tab bar, the selection bar and an `ActionBar`. */
+const BOTTOM_BAR_CLEARANCE = sizes.button + spacing.xxxl;
 
 /** Shows the session's notice above every screen. An error stays until it is dismissed. */
 export function NoticeToast() {

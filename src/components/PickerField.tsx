@@ -46,7 +46,7 @@ export function PickerField({
         <Text
           color={valueText === null || isDashed ? 'textSecondary' : 'text'}
           numberOfLines={2}
-          style={styles.value}
+          style={styles.text}
         >
           {text}
         </Text>
@@ -59,5 +59,5 @@ export function PickerField({
 const styles = StyleSheet.create({
   frame: { gap: spacing.xxs, paddingRight: spacing.md - spacing.xxs },
   dashed: { borderStyle: 'dashed' },
-  value: { flex: 1, paddingVertical: spacing.xs },
+  text: { flex: 1, paddingVertical: spacing.xs },
 });

@@ -53,18 +53,22 @@ function SheetOverlay(props: SheetContentProps) {
         entering={FadeIn.duration(TRANSITION_MS)}
         exiting={FadeOut.duration(TRANSITION_MS)}
         style={styles.scrim}
-      >
-        <Pressable tabIndex={-1} style={StyleSheet.absoluteFill} onPress={requestClose} />
-      </Animated.View>
+      />
       <Animated.View
         aria-hidden={isCovered}
         exiting={SlideOutDown.duration(TRANSITION_MS)}
-        style={styles.overlay}
+        style={StyleSheet.absoluteFill}
         onAccessibilityEscape={requestClose}
       >
-        <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPress={requestClose}
+          />
           <View
-            style={[styles.container, { marginTop: insets.top + spacing.md }]}
+            style={[styles.column, { marginTop: insets.top + spacing.md }]}
             onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}
           >
             <BottomSheet
@@ -94,9 +98,8 @@ function SheetOverlay(props: SheetContentProps) {
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
-    overlay: { ...StyleSheet.absoluteFill, alignItems: 'center', pointerEvents: 'box-none' },
+    overlay: { flex: 1, alignItems: 'center' },
     column: { flex: 1, width: '100%', maxWidth: sizes.sheetMaxWidth, pointerEvents: 'box-none' },
-    container: { flex: 1, pointerEvents: 'box-none' },
     sheet: {
       borderTopLeftRadius: radii.sheet,
       borderTopRightRadius: radii.sheet,

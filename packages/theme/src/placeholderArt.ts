@@ -4,15 +4,15 @@ import type { Theme } from './themes';
 
 /** In colour wheel order, so that neighbouring entries go together. */
 export const PLACEHOLDER_TINTS = [
-  '#C9527F',
-  '#D4645A',
-  '#D08A45',
   '#C9A23F',
   '#6F9A58',
   '#3F9A8C',
   '#4A8BC0',
   '#6F78C8',
   '#A066B8',
+  '#C9527F',
+  '#D4645A',
+  '#D08A45',
 ] as const;
 const TINT_COUNT_PER_BRAND = 3;
 const SILHOUETTES = Object.values(SILHOUETTE_PATHS);

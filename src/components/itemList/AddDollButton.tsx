@@ -16,7 +16,7 @@ export const AddDollButton = memo(function AddDollButton({ status }: { status: I
   const navigation = useRootNavigation();
   const right = usePageGutter();
   const toastHeight = useToastHeight();
-  const lift = toastHeight === 0 ? 0 : toastHeight + spacing.xl;
+  const lift = toastHeight === 0 ? 0 : toastHeight + spacing.xxxl;
   const liftStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(-lift, { duration: 180 }) }],
   }));

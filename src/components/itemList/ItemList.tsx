@@ -1,6 +1,7 @@
 import { useProfile } from '@vitrine/client';
 import type { Item, ItemQuery } from '@vitrine/domain';
 import { memo, useMemo } from 'react';
+import { View } from 'react-native';
 import { ItemListContext, type ItemListMode } from './ItemListContext';
 import { LibraryView } from './LibraryView';
 import { ListView } from './ListView';
@@ -25,12 +26,14 @@ export const ItemList = memo(function ItemList({
   const mode = useMemo(() => ({ canEditItems, isSelecting }), [canEditItems, isSelecting]);
   return (
     <ItemListContext value={mode}>
-      {isLibrary ? (
-        // FlashList keeps the heights that it has measured, so another tile size needs a new list.
-        <LibraryView key={layout.photoWidth} items={items} layout={layout} {...scrollProps} />
-      ) : (
-        <ListView items={items} {...scrollProps} />
-      )}
+      {/* FlashList keeps the heights that it has measured, so another width needs a new list. */}
+      <View key={layout.width} style={{ flex: 1, width: layout.width }}>
+        {isLibrary ? (
+          <LibraryView items={items} layout={layout} {...scrollProps} />
+        ) : (
+          <ListView items={items} gutter={layout.gutter} {...scrollProps} />
+        )}
+      </View>
     </ItemListContext>
   );
 });

@@ -2,6 +2,7 @@ import { useProfile } from '@vitrine/client';
 import { radii, sizes, spacing } from '@vitrine/theme';
 import { range } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
 import { usePageGutter } from '../ContentColumn';
 import { DollRowsSkeleton } from '../DollRowsSkeleton';
 import { Skeleton } from '../Skeleton';
@@ -34,6 +35,7 @@ export function ItemListSkeleton() {
 }
 
 function ShelvesSkeleton() {
+  const { colors } = useTheme();
   const layout = useLibraryLayout();
   return (
     <View accessible role="progressbar" aria-label="Loading dolls" style={styles.shelves}>
@@ -42,11 +44,13 @@ function ShelvesSkeleton() {
         <ShelfRow key={rowIndex} layout={layout}>
           {range(layout.columnCount).map((columnIndex) => (
             <View key={columnIndex} style={styles.tile}>
-              <Skeleton
-                width={layout.photoWidth}
-                height={layout.photoHeight}
-                style={PHOTO_CORNERS}
-              />
+              <View style={[PHOTO_CORNERS, { backgroundColor: colors.surface }]}>
+                <Skeleton
+                  width={layout.photoWidth}
+                  height={layout.photoHeight}
+                  style={PHOTO_CORNERS}
+                />
+              </View>
               <View style={[styles.caption, { height: layout.captionHeight }]}>
                 <Skeleton width="80%" height={12} />
                 <Skeleton width="55%" height={10} />

@@ -1,15 +1,15 @@
 import type { Item } from '@vitrine/domain';
 import { useCallback } from 'react';
-import { usePageGutter } from '../ContentColumn';
 import { DollRow } from './DollRow';
 import type { ScrollAnchorProps } from './useScrollAnchor';
 import { LIST_BOTTOM_PADDING, VirtualList } from './VirtualList';
 
-export function ListView({
-  items,
-  ...scrollProps
-}: ScrollAnchorProps & { items: readonly Item[] }) {
-  const paddingHorizontal = usePageGutter();
+interface ListViewProps extends ScrollAnchorProps {
+  items: readonly Item[];
+  gutter: number;
+}
+
+export function ListView({ items, gutter, ...scrollProps }: ListViewProps) {
   const firstDollId = items[0]?.dollId;
   const lastDollId = items.at(-1)?.dollId;
   const renderRow = useCallback(
@@ -26,7 +26,7 @@ export function ListView({
     <VirtualList
       data={items}
       renderItem={renderRow}
-      contentContainerStyle={{ paddingHorizontal, paddingBottom: LIST_BOTTOM_PADDING }}
+      contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: LIST_BOTTOM_PADDING }}
       {...scrollProps}
     />
   );

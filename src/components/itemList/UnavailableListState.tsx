@@ -16,7 +16,7 @@ export function UnavailableListState({ collectionStatus }: UnavailableListStateP
     return (
       <ErrorState
         title="Your dolls couldn't be loaded"
-        message="They are safe in your account. Try again in a moment."
+        message="They are safe in your account."
         onRetry={retry}
       />
     );

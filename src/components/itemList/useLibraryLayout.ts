@@ -12,6 +12,7 @@ const PREFERRED_PHOTO_WIDTH = { phone: 104, tablet: 136 };
 const CAPTION_HEIGHT = 2 * typography.dollCaption.lineHeight + typography.caption.lineHeight;
 
 export interface LibraryLayout {
+  width: number;
   columnCount: number;
   gutter: number;
   photoWidth: number;
@@ -22,7 +23,8 @@ export interface LibraryLayout {
 function useWindowLayout(): LibraryLayout {
   const window = useWindowDimensions();
   const gutter = usePageGutter();
-  const rowWidth = useScreenWidth() - 2 * gutter + TILE_GAP;
+  const width = useScreenWidth();
+  const rowWidth = width - 2 * gutter + TILE_GAP;
   const fontScale = clamp(window.fontScale, 1, MAX_FONT_SCALE);
   const device = Math.min(window.width, window.height) >= MIN_TABLET_EDGE ? 'tablet' : 'phone';
   // Larger text gets wider tiles, so that a caption keeps about the same number of letters.
@@ -30,6 +32,7 @@ function useWindowLayout(): LibraryLayout {
   const columnCount = Math.max(2, Math.round(rowWidth / (preferredWidth + TILE_GAP)));
   const photoWidth = rowWidth / columnCount - TILE_GAP;
   return {
+    width,
     columnCount,
     gutter,
     photoWidth,
