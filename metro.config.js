@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// A production transform inlines these variables, but Metro's cache key does not include them.
+const publicVariables = Object.entries(process.env).filter(([name]) =>
+  name.startsWith('EXPO_PUBLIC_'),
+);
+config.cacheVersion = JSON.stringify(publicVariables.sort());
+
+module.exports = config;
