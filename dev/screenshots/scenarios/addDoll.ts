@@ -5,7 +5,7 @@ import type { Scenario } from '../scenario';
 export const scenarios: Scenario[] = [
   {
     name: 'search',
-    account: { items: SAMPLE_ITEMS.filter((_item, index) => index % 2 === 0) },
+    account: { items: SAMPLE_ITEMS.filter((item) => item.catalogDoll.title !== 'Ballerina #2') },
     async run(context) {
       const { page, network, capture } = context;
       const searchField = page.getByPlaceholder('Title, brand, year or stock number');
@@ -16,7 +16,7 @@ export const scenarios: Scenario[] = [
       await capture('loading');
       await network.restore();
 
-      await searchField.fill('Pipwillow');
+      await searchField.fill('amara ballerina');
       await page.getByText(/matches in the shared catalog/).waitFor();
       await capture('results');
       await captureOtherViewports(context, 'results');

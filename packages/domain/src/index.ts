@@ -52,3 +52,4 @@ export * from './browsing/shareText';
 export * from './report/insuranceReport';
 export * from './report/renderReportHtml';
 export * from './forms/discardWording';
+export * from './values/currencySymbol';

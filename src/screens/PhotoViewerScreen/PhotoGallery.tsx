@@ -7,6 +7,8 @@ import { ZoomablePhoto } from './ZoomablePhoto';
 
 /** The current photo and one on each side. */
 const MOUNTED_PHOTO_COUNT = 3;
+/** A double tap zooms to this scale. */
+const MAX_SCALE = 4;
 
 interface PhotoGalleryProps {
   title: string;
@@ -40,6 +42,7 @@ export function PhotoGallery({ title, imageKeys, index, onIndexChange }: PhotoGa
         initialIndex={index}
         gap={spacing.lg}
         windowSize={MOUNTED_PHOTO_COUNT}
+        maxScale={MAX_SCALE}
         tapOnEdgeToItem={false}
         keyExtractor={(imageKey) => imageKey}
         renderItem={(imageKey, photoIndex) => (

@@ -4,6 +4,7 @@ import {
   createItemEdit,
   createPersonalFormSchema,
   createPersonalFormValues,
+  getCurrencySymbol,
   pickEditedFields,
   type Item,
   type ItemEdit,
@@ -18,9 +19,6 @@ import { RequestError } from '../requests/requestResult';
 import { getErrorMessage } from './errorMessage';
 import { useFormExit } from './useFormExit';
 import { useItemConflictPrompt } from './useItemConflictPrompt';
-
-/** Matches "0.00" in any digits and with any separator. */
-const ZERO_AMOUNT = /\p{N}\P{N}\p{N}{2}/u;
 
 export interface PersonalDetailsEditorOptions {
   item: Item;
@@ -69,6 +67,6 @@ export function usePersonalDetailsEditor(options: PersonalDetailsEditorOptions) 
     hasUnsavedChanges: isDirty && !isExiting,
     conflict: isExiting ? null : conflict,
     dismissConflict: () => setConflictingEdit(null),
-    currencySymbol: formatMoney(0).replace(ZERO_AMOUNT, '').trim(),
+    currencySymbol: getCurrencySymbol(formatMoney),
   };
 }
