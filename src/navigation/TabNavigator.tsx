@@ -13,7 +13,8 @@ export function TabNavigator() {
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Collection" component={CollectionScreen} />
       <Tab.Screen name="Wishlist" component={WishlistScreen} />
-      <Tab.Screen name="Insights" component={InsightsScreen} />
+      {/* While hidden, Insights would otherwise recompute its statistics after every edit. */}
+      <Tab.Screen name="Insights" component={InsightsScreen} options={{ freezeOnBlur: true }} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -19,6 +19,11 @@ interface RenderAppOptions extends TestAccountOptions {
   deviceOptions?: TestDeviceOptions;
 }
 
+// The emulators answer at any moment, so React has to schedule updates outside act() as a phone does.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(async () => {
   cleanup();
   await disposeTestClients();
