@@ -4,7 +4,7 @@ import { noop } from 'es-toolkit';
 import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
 import appConfig from '../../app.json';
 import { createDeviceOptions } from '../../src/services/deviceOptions';
-import { orientationMonitor } from '../../src/services/orientationMonitor';
+import { createOrientationMonitor } from '../../src/services/orientationMonitor';
 import { createFakeAccelerometer } from '../../test/helpers/fakes/fakeAccelerometer';
 import { ID_TOKEN_PARAMETER } from '../testLogins';
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
@@ -46,7 +46,7 @@ registerDevApp({
   DatePicker: BrowserDatePicker,
   documentPicker,
   haptics: { playFeedback: noop },
-  orientationMonitor,
+  orientationMonitor: createOrientationMonitor(),
   photoEncoder,
   photoPicker,
   sharing,

@@ -6,7 +6,7 @@ import { DatePicker } from './DatePicker';
 import { createDeviceOptions } from './deviceOptions';
 import { documentPicker } from './documentPicker';
 import { haptics } from './haptics';
-import { orientationMonitor } from './orientationMonitor';
+import { createOrientationMonitor } from './orientationMonitor';
 import { photoEncoder } from './photoEncoder';
 import { photoFileStore } from './photoFileStore';
 import { photoPicker } from './photoPicker';
@@ -35,7 +35,7 @@ export function createNativeServices({ firebase, mediaStore, ...backend }: Backe
     DatePicker,
     documentPicker,
     haptics,
-    orientationMonitor,
+    orientationMonitor: createOrientationMonitor(),
     photoEncoder,
     photoPicker,
     sharing,

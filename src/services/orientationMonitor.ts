@@ -1,5 +1,6 @@
 import * as ScreenOrientation from 'expo-screen-orientation';
 import { Dimensions } from 'react-native';
+import { createStore } from 'zustand/vanilla';
 import type { Orientation, OrientationMonitor } from './types';
 
 const ORIENTATIONS: Partial<Record<ScreenOrientation.Orientation, Orientation>> = {
@@ -9,17 +10,16 @@ const ORIENTATIONS: Partial<Record<ScreenOrientation.Orientation, Orientation>> 
   [ScreenOrientation.Orientation.LANDSCAPE_RIGHT]: 'landscape',
 };
 
-export const orientationMonitor: OrientationMonitor = {
-  subscribe(listener) {
-    const { width, height } = Dimensions.get('screen');
-    let previous: Orientation = width > height ? 'landscape' : 'portrait';
-    const subscription = ScreenOrientation.addOrientationChangeListener(({ orientationInfo }) => {
-      const orientation = ORIENTATIONS[orientationInfo.orientation];
-      // A half turn also emits an event, as does any change of the window size on Android.
-      if (orientation === undefined || orientation === previous) return;
-      previous = orientation;
-      listener(orientation);
-    });
-    return () => ScreenOrientation.removeOrientationChangeListener(subscription);
-  },
-};
+/**
+ * All listeners share one current orientation. A screen can subscribe during a rotation, when
+ * `Dimensions` still holds the previous size.
+ */
+export function createOrientationMonitor(): OrientationMonitor {
+  const { width, height } = Dimensions.get('screen');
+  const store = createStore<Orientation>(() => (width > height ? 'landscape' : 'portrait'));
+  // The store drops repeats: a half turn also emits an event, as does any resize on Android.
+  ScreenOrientation.addOrientationChangeListener(({ orientationInfo }) =>
+    store.setState(ORIENTATIONS[orientationInfo.orientation] ?? store.getState()),
+  );
+  return { subscribe: (listener) => store.subscribe((orientation) => listener(orientation)) };
+}
