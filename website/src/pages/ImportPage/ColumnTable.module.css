@@ -19,11 +19,11 @@
 }
 
 .columns thead td {
-  width: 2rem;
+  width: 1.75rem;
 }
 
 .columns thead th:last-child {
-  width: 50%;
+  width: 58%;
 }
 
 .columns tbody tr + tr {
@@ -32,6 +32,9 @@
 
 .columns tbody td {
   padding: var(--space-sm) 0;
+}
+
+.columns tbody td:first-of-type {
   color: var(--color-text-secondary);
 }
 

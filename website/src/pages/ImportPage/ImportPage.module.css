@@ -47,5 +47,5 @@
 
 .actions > :last-child {
   flex: 1;
-  max-width: 20rem;
+  max-width: 24rem;
 }

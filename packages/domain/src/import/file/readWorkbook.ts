@@ -1,6 +1,6 @@
 import { strFromU8, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
-import { forEachInSlices } from '../../timeSlicing';
+import { forEachInSlices, yieldToEventLoop } from '../../timeSlicing';
 import { appendRow } from './appendRow';
 import type { Sheet, SheetRow } from './sheet';
 import { unpackWorkbook } from './unpackWorkbook';
@@ -27,7 +27,9 @@ function listHiddenFlags(parts: Unzipped): boolean[] {
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   const parts = await unpackWorkbook(bytes);
   // The reader inflates large parts in a Worker, which Hermes lacks. Stored parts need none.
-  const workbookSheets = await readXlsxFile(zipSync(parts, { level: 0 }));
+  const storedArchive = zipSync(parts, { level: 0 });
+  await yieldToEventLoop();
+  const workbookSheets = await readXlsxFile(storedArchive);
   const hiddenFlags = listHiddenFlags(parts);
 
   const sheets: Sheet[] = [];
