@@ -1,4 +1,5 @@
-import type { FieldKind } from '@vitrine/domain';
+import { useFormatters } from '@vitrine/client';
+import { getCurrencySymbol, type FieldKind } from '@vitrine/domain';
 import { useState } from 'react';
 import { StyleSheet, type InputModeOptions } from 'react-native';
 import { TextField } from '../TextField';
@@ -20,12 +21,14 @@ export interface FilterInputProps {
 
 /** Reads `text` only when it mounts: props arrive one commit late inside a `Sheet`. */
 export function FilterTextInput({ kind, text, onChangeText, ...fieldProps }: FilterInputProps) {
+  const { formatMoney } = useFormatters();
   const [value, setValue] = useState(text);
   return (
     <TextField
       {...fieldProps}
       isLabelHidden
       value={value}
+      prefix={kind === 'money' && value !== '' ? getCurrencySymbol(formatMoney) : undefined}
       inputMode={INPUT_MODES[kind]}
       autoCapitalize="none"
       autoCorrect={false}

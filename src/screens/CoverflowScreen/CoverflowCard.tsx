@@ -3,6 +3,7 @@ import { getBoxShadow, radii } from '@vitrine/theme';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { DollPhoto } from '../../components/DollPhoto';
+import { useTheme } from '../../context/ThemeContext';
 import { getCardPose, type CardSize } from './coverflowGeometry';
 
 const PERSPECTIVE_IN_CARD_WIDTHS = 4.8;
@@ -27,6 +28,7 @@ export function CoverflowCard({
   isOriginalShown,
   onPress,
 }: CoverflowCardProps) {
+  const { colors } = useTheme();
   const { width } = size;
   const doll = item.catalogDoll;
   const imageKey = getCoverImageKey(item);
@@ -52,7 +54,7 @@ export function CoverflowCard({
           role="button"
           aria-label={`${doll.title}, ${formatBrandAndYear(doll)}`}
           onPress={onPress}
-          style={styles.photoFrame}
+          style={[styles.photoFrame, { backgroundColor: colors.surface }]}
         >
           {({ pressed }) => (
             <DollPhoto
@@ -65,7 +67,7 @@ export function CoverflowCard({
             />
           )}
         </Pressable>
-        <View style={styles.reflection}>
+        <View style={[styles.reflection, { top: size.height }]}>
           <DollPhoto
             imageKey={imageKey}
             doll={doll}
@@ -86,10 +88,9 @@ const styles = StyleSheet.create({
   card: { transformOrigin: 'bottom' },
   photoFrame: { ...CORNERS, boxShadow: getBoxShadow('medium') },
   photo: CORNERS,
-  pressed: { opacity: 0.85 },
+  pressed: { opacity: 0.8 },
   reflection: {
     position: 'absolute',
-    top: '100%',
     height: REFLECTION_HEIGHT,
     overflow: 'hidden',
     pointerEvents: 'none',

@@ -37,7 +37,8 @@ export function CoverflowScrubber({ coverflow }: { coverflow: CoverflowPosition 
     <GestureDetector gesture={pan}>
       <View
         accessible
-        role="slider"
+        // Unlike role="slider", this sets the iOS trait that enables the step actions.
+        accessibilityRole="adjustable"
         aria-label="Position"
         aria-valuetext={label}
         accessibilityActions={STEP_ACTIONS}

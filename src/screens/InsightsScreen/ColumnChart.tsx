@@ -1,3 +1,4 @@
+import type { ChartBar } from '@vitrine/domain';
 import { radii, spacing } from '@vitrine/theme';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
@@ -24,6 +25,10 @@ export function ColumnChart(props: ChartProps) {
   const theme = useTheme();
   const { strong, medium, faint } = getChartColors(theme);
 
+  function getHeight({ value }: ChartBar): number {
+    return Math.max((value / maxValue) * MAX_COLUMN_HEIGHT, MIN_COLUMN_HEIGHT);
+  }
+
   function getGradient(value: number): [string, string] {
     if (value === 0) return [theme.colors.border, theme.colors.border];
     if (value === maxValue) return [strong, strong];
@@ -40,10 +45,7 @@ export function ColumnChart(props: ChartProps) {
             </Text>
             <LinearGradient
               colors={getGradient(bar.value)}
-              style={[
-                styles.bar,
-                { height: Math.max((bar.value / maxValue) * MAX_COLUMN_HEIGHT, MIN_COLUMN_HEIGHT) },
-              ]}
+              style={[styles.bar, { height: getHeight(bar) }]}
             />
             <Text variant="caption" color="textSecondary" {...FITTED_TEXT}>
               {bar.shortLabel}

@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  nameLabel: { width: '36%' },
+  nameLabel: { width: '36%', maxWidth: 150 },
   yearLabel: { fontVariant: ['tabular-nums'] },
   stackedLabel: { flex: 1 },
   moreButton: { marginVertical: spacing.sm },

@@ -13,17 +13,17 @@ export function StackedChart(props: ChartProps) {
   const { strong, medium, faint } = getChartColors(theme);
   const segmentColors = [strong, medium, faint, theme.colors.accent, theme.colors.text];
   const segments = props.chart.bars
-    .map((bar, index) => ({ bar, backgroundColor: segmentColors[index] }))
+    .map((bar, index) => ({ bar, flexGrow: bar.value, backgroundColor: segmentColors[index] }))
     .filter(({ bar }) => bar.value > 0);
 
   return (
     <ChartCard {...props}>
       <View aria-hidden style={styles.stack}>
-        {segments.map(({ bar, backgroundColor }, index) => (
+        {segments.map(({ bar, flexGrow, backgroundColor }, index) => (
           <Touchable
             key={bar.label}
             tabIndex={-1}
-            style={[styles.segmentTarget, { flexGrow: bar.value }]}
+            style={[styles.segmentTarget, { flexGrow }]}
             onPress={() => props.onSelectFilter(bar.filter)}
           >
             <View
