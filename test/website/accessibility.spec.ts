@@ -125,6 +125,20 @@ test('Undo is one Tab away after a removal', async ({ page }) => {
   await expect(getButton(page, 'Undo')).toBeFocused();
 });
 
+test('the + key zooms the photo', async ({ page }) => {
+  await openDoll(page, buildItem());
+  await chooseFile(page, 'Add a photo', PHOTO_PATH);
+  await getButton(page, 'Zoom photo').press('Enter');
+  const photo = page.getByRole('dialog').locator('img').last();
+  const getWidth = async () => (await photo.boundingBox())?.width;
+  const initialWidth = await getWidth();
+
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('+');
+
+  await expect.poll(getWidth).toBeGreaterThan(initialWidth);
+});
+
 test('closing a dialog returns the focus to its button', async ({ page }) => {
   await openDoll(page, buildItem());
   await getButton(page, 'Edit personal details').press('Enter');

@@ -27,7 +27,7 @@
     animation: fade-in 160ms ease-out;
   }
 
-  @media (width < 600px) {
+  @media (width < 37.5rem) {
     &[data-size] {
       --dialog-padding: var(--space-lg);
 

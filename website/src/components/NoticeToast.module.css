@@ -6,8 +6,14 @@
   justify-content: center;
   pointer-events: none;
 
-  @media (width < 1000px) {
+  @media (width < 62.5rem) {
     bottom: calc(5.5rem + env(safe-area-inset-bottom));
+  }
+
+  /* Clear of the dialog's buttons. */
+  dialog > & {
+    inset-block: var(--space-sm) auto;
+    inset-inline: 4.5rem;
   }
 
   /* A modal is open above this copy. */

@@ -21,6 +21,7 @@
 
 .header {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: var(--space-sm);
   min-height: var(--size-touch-target);
@@ -36,7 +37,6 @@
   flex-wrap: wrap;
   align-items: baseline;
   column-gap: 14px;
-  min-width: 0;
 
   h1 {
     font: var(--font-screen-title);

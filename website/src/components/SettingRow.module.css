@@ -14,7 +14,7 @@
 
 /* A select that wraps below the text takes the whole line. */
 .row > :has(select) {
-  @media (width < 480px) {
+  @media (width < 30rem) {
     flex-basis: 100%;
   }
 }

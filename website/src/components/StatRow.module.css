@@ -12,6 +12,10 @@
     text-align: center;
   }
 
+  &[data-is-compact='true'] dd {
+    font: var(--font-heading);
+  }
+
   div + div {
     border-left: var(--hairline);
   }

@@ -2,7 +2,7 @@
   display: flex;
   height: 100dvh;
 
-  @media (width < 1000px) {
+  @media (width < 62.5rem) {
     flex-direction: column-reverse;
   }
 }

@@ -24,7 +24,7 @@
   place-items: center;
 }
 
-@media (width >= 1000px) {
+@media (width >= 62.5rem) {
   .sidebar {
     display: flex;
     flex-direction: column;
@@ -100,7 +100,7 @@
   }
 }
 
-@media (width < 1000px) {
+@media (width < 62.5rem) {
   .sidebar {
     padding-bottom: env(safe-area-inset-bottom);
     border-top: var(--hairline);

@@ -1,12 +1,15 @@
 import { randomBytes } from 'node:crypto';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
-import { encodeRandomId, RANDOM_ID_BYTE_COUNT, type Item } from '@vitrine/domain';
-import { CORRECTED_DOLL_TITLE } from '../../../samples/sampleDolls';
+import {
+  catalogDollSchema,
+  encodeRandomId,
+  RANDOM_ID_BYTE_COUNT,
+  type Item,
+} from '@vitrine/domain';
+import { CORRECTED_DOLL_TITLE, getSampleDoll } from '../../../samples/sampleDolls';
 import { SAMPLE_ITEMS } from '../../../samples/sampleItems';
-import { callFunction } from '../../../seed/callFunction';
-import { createTestAccount } from '../../../seed/createTestAccount';
-import { readDocument } from '../../../seed/seedDocuments';
+import { editAsAnotherCollector } from '../../../seed/editAsAnotherCollector';
 import { ROOT_DIRECTORY } from '../../../stack/paths';
 import { clickButton, clickLink, waitForText, type Flow } from './flow';
 
@@ -24,12 +27,8 @@ function createEditableItems(): Item[] {
 
 async function correctOpenDollAsAnotherCollector(page: Page): Promise<void> {
   const dollId = new URL(page.url()).searchParams.get('doll');
-  const doll = await readDocument(`catalog/${dollId}`);
-  await callFunction(await createTestAccount(), 'updateDoll', {
-    dollId,
-    expectedVersion: doll?.version,
-    fields: { ...doll, year: 1961, edition: 'Second edition', country: 'Belgium' },
-  });
+  const doll = catalogDollSchema.parse({ ...getSampleDoll(EDITED_TITLE), id: dollId });
+  await editAsAnotherCollector(doll, { year: 1961, edition: 'Second edition', country: 'Belgium' });
 }
 
 export const EDITING_FLOWS: Flow[] = [

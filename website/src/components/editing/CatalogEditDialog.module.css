@@ -2,7 +2,7 @@
   display: grid;
   gap: var(--space-lg) var(--space-xxl);
 
-  @media (width >= 720px) {
+  @media (width >= 45rem) {
     grid-template-columns: 11rem minmax(0, 1fr);
     align-items: start;
   }
@@ -14,7 +14,7 @@
   align-items: center;
   gap: var(--space-md);
 
-  @media (width >= 720px) {
+  @media (width >= 45rem) {
     grid-template-columns: 1fr;
   }
 }

@@ -20,7 +20,7 @@
 }
 
 .wide {
-  @media (width < 600px) {
+  @media (width < 37.5rem) {
     grid-column: 1 / -1;
   }
 }

@@ -14,7 +14,7 @@
   container-type: inline-size;
 
   /* The panel covers the list, which must not take the focus meanwhile. */
-  @media (width < 760px) {
+  @media (width < 47.5rem) {
     &:not(:last-child) {
       visibility: hidden;
     }
@@ -35,7 +35,11 @@
     gap: var(--space-sm);
     padding: var(--space-md) var(--space-lg) 10px;
 
-    h1 + p {
+    && h1 {
+      font: var(--font-doll-title-large);
+    }
+
+    && h1 + p {
       flex-basis: 100%;
       font: var(--font-footnote);
     }

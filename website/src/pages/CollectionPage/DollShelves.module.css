@@ -52,7 +52,7 @@
 
 .caption {
   height: 3.25rem;
-  margin: var(--space-xl) -6px 0;
+  margin: var(--space-xl) -4px 0;
   text-align: center;
 
   strong {
@@ -66,7 +66,7 @@
   p {
     display: flex;
     justify-content: center;
-    margin: var(--space-xxs) var(--space-xxs) 0;
+    margin: var(--space-xxs) 3px 0;
     color: var(--color-text-secondary);
     font: var(--font-caption);
     white-space: pre;

@@ -28,4 +28,15 @@
   flex-wrap: wrap;
   gap: var(--space-sm);
   min-width: 0;
+
+  @container (width < 36rem) {
+    flex-wrap: nowrap;
+    margin-block: calc(-1 * var(--space-xs));
+    padding: var(--space-xs);
+    overflow-x: auto;
+
+    > * {
+      flex: none;
+    }
+  }
 }

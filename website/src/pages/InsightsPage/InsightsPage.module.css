@@ -3,7 +3,7 @@
   grid-template-columns: repeat(var(--column-count, 1), minmax(0, 1fr));
   gap: var(--space-lg);
 
-  @media (width >= 720px) {
+  @media (width >= 45rem) {
     --column-count: 2;
 
     > :last-child:nth-child(odd) {
@@ -11,7 +11,7 @@
     }
   }
 
-  @media (width >= 1380px) {
+  @media (width >= 86.25rem) {
     --column-count: 3;
 
     > :first-child {
@@ -53,6 +53,13 @@
 
   &:hover {
     background: var(--color-background);
+  }
+
+  strong,
+  strong + span {
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
   }
 
   b {

@@ -11,7 +11,7 @@
     font: var(--font-caption);
     text-align: center;
 
-    @media (width >= 600px) {
+    @media (width >= 37.5rem) {
       font: var(--font-label);
     }
   }

@@ -2,7 +2,7 @@
   display: grid;
   min-height: 100dvh;
 
-  @media (width >= 860px) {
+  @media (width >= 53.75rem) {
     grid-template-columns: 6fr 5fr;
   }
 }
@@ -17,7 +17,7 @@
 
   --shelf-width: min(100%, 44dvh);
 
-  @media (width >= 860px) {
+  @media (width >= 53.75rem) {
     --shelf-width: min(88%, 72dvh);
   }
 }
@@ -65,7 +65,7 @@
     letter-spacing: var(--tracking-display);
     text-align: center;
 
-    @media (width >= 860px) {
+    @media (width >= 53.75rem) {
       font-size: 4.5rem;
       line-height: 1.1;
     }

@@ -10,7 +10,7 @@
   background: var(--color-surface);
   container-type: inline-size;
 
-  @media (width < 760px) {
+  @media (width < 47.5rem) {
     --panel-padding: max(var(--space-lg), 50vw - 15rem);
 
     position: absolute;
