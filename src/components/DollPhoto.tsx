@@ -1,4 +1,4 @@
-import { useConnection, useImageUri } from '@vitrine/client';
+import { createSessionHook, useConnection, useImageUri } from '@vitrine/client';
 import type { CatalogFields, ImageVariant } from '@vitrine/domain';
 import { Image } from 'expo-image';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -8,6 +8,9 @@ import { useTheme } from '../context/ThemeContext';
 import { DollPlaceholder } from './DollPlaceholder';
 
 const FADE_IN_MS = 180;
+
+/** A photo fades in only once. A search reshuffles the tiles, and would make them all flicker. */
+const useShownUris = createSessionHook(() => new Set<string>());
 
 export interface DollPhotoProps {
   imageKey: string | null;
@@ -33,6 +36,7 @@ export function DollPhoto({
 }: DollPhotoProps) {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const shownUris = useShownUris();
   const requestedUri = useImageUri(imageKey, variant);
   const thumbnailUri = useImageUri(imageKey, 'thumbnail');
   const [failedUris, setFailedUris] = useState<string[]>([]);
@@ -51,8 +55,9 @@ export function DollPhoto({
           placeholderContentFit={contentFit}
           cachePolicy={variant === 'thumbnail' ? 'memory-disk' : 'disk'}
           recyclingKey={imageKey}
-          transition={isMotionReduced ? 0 : FADE_IN_MS}
+          transition={isMotionReduced || shownUris.has(uri) ? 0 : FADE_IN_MS}
           style={StyleSheet.absoluteFill}
+          onLoad={() => shownUris.add(uri)}
           onError={() => setFailedUris((uris) => [...uris, uri])}
           onLoadEnd={onLoadEnd}
         />

@@ -1,35 +1,28 @@
 import { useCollectionStatus, useConnection, useItems, useVisibleItems } from '@vitrine/client';
-import { LIST_WORDING, type Item, type ItemStatus } from '@vitrine/domain';
+import { LIST_WORDING, type Item } from '@vitrine/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { spacing } from '@vitrine/theme';
-import { useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCoverflowOnRotation } from '../../hooks/useCoverflowOnRotation';
-import { useRootNavigation } from '../../navigation/routes';
 import { useBrowseQuery } from '../../store/browseStore';
-import { selectDolls, useIsSelecting } from '../../store/selectionStore';
+import { useIsSelecting } from '../../store/selectionStore';
 import { ConnectionBanner } from '../ConnectionBanner';
 import { usePageGutter } from '../ContentColumn';
-import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
 import { AddDollButton } from './AddDollButton';
 import { BrowseControls } from './BrowseControls';
 import { EmptyListState } from './EmptyListState';
 import { ItemList } from './ItemList';
+import { ListHeader, type ListHeaderProps } from './ListHeader';
 import { NoMatchState } from './NoMatchState';
 import { SelectionBar } from './SelectionBar';
 import { SelectionHeader } from './SelectionHeader';
 import { UnavailableListState } from './UnavailableListState';
 
-interface ItemListScreenProps {
-  status: ItemStatus;
-  /** A header button that only this list has. */
-  extraButton?: ReactNode;
-}
-
 /** The Collection and Wishlist tabs. */
-export function ItemListScreen({ status, extraButton }: ItemListScreenProps) {
+export function ItemListScreen({ status, extraButton }: ListHeaderProps) {
   const collectionStatus = useCollectionStatus();
   const items = useItems(status);
   const padding = { paddingHorizontal: usePageGutter() };
@@ -59,8 +52,7 @@ function PopulatedList({
   status,
   extraButton,
   items,
-}: ItemListScreenProps & { items: readonly Item[] }) {
-  const navigation = useRootNavigation();
+}: ListHeaderProps & { items: readonly Item[] }) {
   const { canEditItems, canEditCatalog } = useConnection();
   const padding = { paddingHorizontal: usePageGutter() };
   const isFocused = useIsFocused();
@@ -74,21 +66,7 @@ function PopulatedList({
       {isSelecting ? (
         <SelectionHeader items={items} visibleItems={visibleItems} />
       ) : (
-        <ScreenHeader title={LIST_WORDING[status].title} style={padding}>
-          <IconButton
-            icon="images-outline"
-            label="Coverflow"
-            onPress={() => navigation.navigate('Coverflow', { status })}
-          />
-          {extraButton}
-          {canEditItems && (
-            <IconButton
-              icon="checkmark-circle-outline"
-              label="Select dolls"
-              onPress={() => selectDolls([])}
-            />
-          )}
-        </ScreenHeader>
+        <ListHeader status={status} extraButton={extraButton} />
       )}
       <ConnectionBanner style={[padding, styles.banner]} />
       <BrowseControls
