@@ -129,8 +129,8 @@
   }
 
   .icon {
-    width: 56px;
-    height: 30px;
+    width: 3.5rem;
+    height: 1.875rem;
     border-radius: var(--radius-pill);
 
     [aria-current] > & {
