@@ -26,7 +26,7 @@ import { createItemDocument, parseDollDocument } from '../shared/documents';
 import { parseRequest } from '../shared/errors';
 import { consumeRateLimit } from '../shared/rateLimit';
 import { getDollReference, getItemReference } from '../shared/references';
-import { DOLL_FIELD_MASK, findCatalogDolls } from './findCatalogDolls';
+import { DOLL_FIELD_MASK } from './findCatalogDolls';
 
 const restorableFieldsSchema = editableFieldsSchema.omit({ addedAt: true, removedAt: true });
 
@@ -39,15 +39,6 @@ interface ResolvedDoll {
 function deriveDollId(matchKey: string): string {
   const digest = createHash('sha256').update(matchKey).digest();
   return digest.subarray(0, RANDOM_ID_BYTE_COUNT).toString('hex');
-}
-
-async function resolveDolls(firestore: Firestore, rows: ImportedDoll[]): Promise<ResolvedDoll[]> {
-  const lookups = rows.map((row) => ({ row, dollId: row.dollId, matchKey: createMatchKey(row) }));
-  const matches = await findCatalogDolls(firestore, lookups);
-  return lookups.map(({ row, matchKey }, index) => ({
-    row,
-    dollId: matches[index]?.id ?? deriveDollId(matchKey),
-  }));
 }
 
 /** A removed item comes back with its photos, and with its details where the row has none. */
@@ -102,7 +93,10 @@ async function addItems(
   return new Set([...additions.map(({ dollId }) => dollId), ...retriedItems.map(({ id }) => id)]);
 }
 
-/** Adds one batch of an import. It changes no existing catalog doll and no current item. */
+/**
+ * Adds one batch of an import. A row carries the ID that `matchImportedDolls` found, or none for a
+ * new doll. No existing catalog doll and no current item is changed.
+ */
 export async function importDolls(
   firestore: Firestore,
   userId: string,
@@ -110,7 +104,10 @@ export async function importDolls(
 ): Promise<ImportDollsResponse> {
   const requestSchema = createImportDollsRequestSchema(getLatestCurrentYear());
   const { importedAt, dolls: rows } = parseRequest(requestSchema, data);
-  const resolvedDolls = await resolveDolls(firestore, rows);
+  const resolvedDolls = rows.map((row) => ({
+    row,
+    dollId: row.dollId ?? deriveDollId(createMatchKey(row)),
+  }));
   const dolls = uniqBy(resolvedDolls, ({ dollId }) => dollId);
   const addedDollIds = await runUserTransaction(firestore, userId, (transaction) =>
     addItems(firestore, transaction, { userId, dolls, importedAt }),

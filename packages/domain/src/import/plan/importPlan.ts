@@ -27,9 +27,10 @@ export interface ImportPlan extends Omit<ParsedTable, 'dolls'> {
   differingDollCount: number;
 }
 
-/** An import never changes a catalog entry, so the row's other values go to personal notes. */
+/** Sets the doll's ID. A catalog entry never changes, so values that differ go to personal notes. */
 function applyMatch(draft: DollDraft, match: DollMatch): DollDraft {
-  if (match.kind !== 'inCatalog') return draft;
+  if (match.kind === 'inAccount') return draft;
+  if (match.kind === 'new') return { ...draft, doll: { ...draft.doll, dollId: null } };
   const differences = describeDifferences(DESCRIPTIVE_FIELDS, match.catalogDoll, draft.doll);
   return {
     doll: { ...draft.doll, dollId: match.catalogDoll.id },
