@@ -62,6 +62,10 @@ function createAppProject(displayName, { watchPlugins, ...preset }) {
 
 module.exports = {
   testTimeout: 120_000,
+  // The tests share one set of emulators, which more workers would only queue on.
+  maxWorkers: 2,
+  // Each app test file leaves about 200 MB in its process.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject('unit', [
       '<rootDir>/{packages,functions,website}/**/*.test.{ts,tsx}',

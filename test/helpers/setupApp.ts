@@ -2,8 +2,10 @@
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
+import { disableKeepAlive } from './disableKeepAlive';
 
 setUpTests();
+disableKeepAlive();
 configure({ asyncUtilTimeout: 30_000 });
 
 jest.mock('react-native-keyboard-controller', () =>
