@@ -2,7 +2,7 @@ import type { Item } from '../items/item';
 
 /** Compares two lists by item identity. An edited item counts as one removed and one added. */
 export function diffItems(previousItems: readonly Item[], items: readonly Item[]) {
-  if (items === previousItems) return { addedItems: [], removedItems: new Set<Item>() };
+  if (items === previousItems) return { addedItems: [], removedItems: [] };
 
   // Most changes touch one item, so skipping the equal start and end leaves almost nothing to hash.
   let start = 0;
@@ -16,5 +16,5 @@ export function diffItems(previousItems: readonly Item[], items: readonly Item[]
 
   const removedItems = new Set(previousItems.slice(start, previousEnd));
   const addedItems = items.slice(start, end).filter((item) => !removedItems.delete(item));
-  return { addedItems, removedItems };
+  return { addedItems, removedItems: Array.from(removedItems) };
 }

@@ -2,7 +2,12 @@ import { FIELDS_BY_NAME, type FieldName } from '../fields';
 import { CONDITIONS, type Item } from '../items/item';
 import { createTextSortKey, createTitleSortKey } from '../values/sortKey';
 import { diffItems } from './diffItems';
-import { compareTieBreakers, createKeyComparator, mergeEntries } from './entryOrder';
+import {
+  applyEntryChanges,
+  compareTieBreakers,
+  createKeyComparator,
+  sortEntriesByKey,
+} from './entryOrder';
 import { createIndexEntry, type IndexEntry, type SortKey } from './indexEntry';
 import { memoizeText } from './memoizeText';
 import type { Sort } from './sort';
@@ -24,22 +29,27 @@ export class EntrySorter {
 
     const { addedItems, removedItems } = diffItems(this.items, items);
     const addedEntries = addedItems.map(createIndexEntry).sort(compareTieBreakers);
-    const omitRemoved = (entries: IndexEntry[]) =>
-      removedItems.size === 0 ? entries : entries.filter((entry) => !removedItems.has(entry.item));
-    this.entries = mergeEntries(omitRemoved(this.entries), addedEntries, compareTieBreakers);
-    this.items = items;
+    const removedEntries = removedItems.map(createIndexEntry).sort(compareTieBreakers);
+    if (items !== this.items) {
+      this.entries = applyEntryChanges(
+        this.entries,
+        { addedEntries, removedEntries },
+        compareTieBreakers,
+      );
+      this.items = items;
+    }
 
     const getSortKey = this.createSortKeyGetter(sort.field, ignoreArticles);
     const compareKeys = createKeyComparator(sort.direction);
     const sortEntries = (entries: IndexEntry[]) => {
       for (const entry of entries) entry.sortKey = getSortKey(entry.item);
-      return entries.slice().sort(compareKeys);
+      return sortEntriesByKey(entries, sort.direction);
     };
 
     if (orderId === this.orderId) {
-      this.sortedEntries = mergeEntries(
-        omitRemoved(this.sortedEntries),
-        sortEntries(addedEntries),
+      this.sortedEntries = applyEntryChanges(
+        this.sortedEntries,
+        { addedEntries: sortEntries(addedEntries), removedEntries: sortEntries(removedEntries) },
         (first, second) => compareKeys(first, second) || compareTieBreakers(first, second),
       );
     } else {
