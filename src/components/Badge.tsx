@@ -21,7 +21,7 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps) {
   return (
     <View style={[styles.badge, { backgroundColor }, style]}>
       {icon && <Icon name={icon} size={12} color={color} />}
-      <Text variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
+      <Text variant="captionStrong" color={color} numberOfLines={2} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
+    borderRadius: radii.card,
   },
   label: { flexShrink: 1 },
 });

@@ -65,6 +65,7 @@ export function Button({
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
     button: {
+      maxWidth: '100%',
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',

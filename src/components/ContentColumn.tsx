@@ -2,12 +2,17 @@ import { sizes, spacing } from '@vitrine/theme';
 import { useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-export const MAX_NARROW_WIDTH = 350;
+const MAX_NARROW_WIDTH = 350;
 
 /** Returns the width of a `Screen`'s content. */
 export function useScreenWidth(): number {
   const insets = useSafeAreaInsets();
   return useWindowDimensions().width - insets.left - insets.right;
+}
+
+/** Returns true when a line holds little text: on a small phone, or with a large text size. */
+export function useIsNarrow(): boolean {
+  return useScreenWidth() / useWindowDimensions().fontScale <= MAX_NARROW_WIDTH;
 }
 
 /** Returns the horizontal padding of content that spans the screen. */

@@ -1,7 +1,7 @@
 import { sizes, spacing } from '@vitrine/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { ContentColumn, MAX_NARROW_WIDTH, useScreenWidth } from './ContentColumn';
+import { ContentColumn, useIsNarrow } from './ContentColumn';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -27,7 +27,7 @@ export function ScreenHeader({
   style,
   children,
 }: ScreenHeaderProps) {
-  const tabTitleVariant = useScreenWidth() <= MAX_NARROW_WIDTH ? 'dollTitleLarge' : 'screenTitle';
+  const tabTitleVariant = useIsNarrow() ? 'dollTitleLarge' : 'screenTitle';
   return (
     <ContentColumn style={[styles.header, style]}>
       {leading && onLeadingPress && (

@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useBrowseActions, useBrowseQuery } from '../../store/browseStore';
 import { ActiveFilterChips } from '../ActiveFilterChips';
 import { Chip } from '../Chip';
-import { MAX_NARROW_WIDTH, usePageGutter, useScreenWidth } from '../ContentColumn';
+import { useIsNarrow, usePageGutter, useScreenWidth } from '../ContentColumn';
 import { FilterSortSheet } from '../FilterSortSheet';
 import { SearchField } from '../SearchField';
 import { SegmentedControl, type Segment } from '../SegmentedControl';
@@ -33,9 +33,8 @@ export const BrowseControls = memo(function BrowseControls({
   const { setSearchText } = useBrowseActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const paddingHorizontal = usePageGutter();
-  const scaledWidth = useScreenWidth() / useWindowDimensions().fontScale;
-  const isSingleRow = scaledWidth > sizes.contentMaxWidth;
-  const isNarrow = scaledWidth <= MAX_NARROW_WIDTH;
+  const isSingleRow = useScreenWidth() / useWindowDimensions().fontScale > sizes.contentMaxWidth;
+  const isNarrow = useIsNarrow();
   const { searchPlaceholder } = LIST_WORDING[status];
 
   return (

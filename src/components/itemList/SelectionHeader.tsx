@@ -31,8 +31,7 @@ export function SelectionHeader({ items, visibleItems }: SelectionHeaderProps) {
         role="heading"
         aria-live="polite"
         variant="sheetTitle"
-        numberOfLines={1}
-        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1}
         style={styles.title}
       >
         {selectedCount.toLocaleString('en-US')} selected
