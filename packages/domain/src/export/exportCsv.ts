@@ -39,16 +39,18 @@ export async function createExportCsv(
 ): Promise<string> {
   // Excel splits on semicolons in regions that have a decimal comma.
   const config = { delimiter: decimalSeparator === ',' ? ';' : ',', newline: LINE_ENDING };
-  const parts = [BYTE_ORDER_MARK + Papa.unparse([HEADER_CELLS], config)];
+  // `join` flattens Papa Parse's concatenated string, which frees its many parts early.
+  const formatRows = (rows: string[][]) => [Papa.unparse(rows, config), ''].join(LINE_ENDING);
+  const parts = [BYTE_ORDER_MARK, formatRows([HEADER_CELLS])];
   await forEachInSlices(chunk(items, ROWS_PER_CHUNK), (chunkItems) => {
     const rows = chunkItems.map((item) => [
       ...FIELDS.map((field) => formatCell(field, item, decimalSeparator)),
       STATUS_CELLS[item.status],
       item.dollId,
     ]);
-    parts.push(Papa.unparse(rows, config));
+    parts.push(formatRows(rows));
   });
-  return parts.join(LINE_ENDING) + LINE_ENDING;
+  return parts.join('');
 }
 
 export function createExportFileName(now: number): string {
