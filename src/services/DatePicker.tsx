@@ -1,7 +1,7 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { convertToCalendarDate, convertToLocalDate } from '@vitrine/domain';
 import { spacing } from '@vitrine/theme';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '../components/Button';
 import { Dialog } from '../components/Dialog';
@@ -17,19 +17,24 @@ function getUpperBound(maximumDate: string | undefined): Date | undefined {
   return maximumDate === undefined ? undefined : new Date(`${maximumDate}T23:59:59`);
 }
 
-/** The Android component is itself a dialog with its own buttons. */
-function AndroidDatePicker({ value, maximumDate, onSelect, onDismiss }: DatePickerProps) {
-  // A new `value` would reset the selection of the open dialog.
-  const [initialDate] = useState(() => getInitialDate(value));
-  return (
-    <DateTimePicker
-      mode="date"
-      value={initialDate}
-      maximumDate={getUpperBound(maximumDate)}
-      onValueChange={(_event, date) => onSelect(convertToCalendarDate(date))}
-      onDismiss={onDismiss}
-    />
+/** The library's Android component is not used: each render would reset the dialog's selection. */
+function AndroidDatePicker(props: DatePickerProps) {
+  const handleSelect = useEffectEvent(props.onSelect);
+  const handleDismiss = useEffectEvent(props.onDismiss);
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: getInitialDate(props.value),
+      maximumDate: getUpperBound(props.maximumDate),
+      onValueChange: (_event, date) => handleSelect(convertToCalendarDate(date)),
+      onDismiss: () => handleDismiss(),
+    }),
   );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+  return null;
 }
 
 /** The iOS component is an inline calendar that also reports each change of month and year. */
