@@ -1,10 +1,12 @@
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { detectImageContentType } from './imageContentType';
+import { saveJpeg } from './saveJpeg';
 import type { PhotoPicker, PhotoSource, PickedPhoto } from './types';
 
 const JPEG_QUALITY = 0.92;
+/** At full size, the JPEG of a 48-megapixel HEIC photo can exceed the upload limit. */
+const CONVERSION_OPTIONS = { maxEdgePixels: 4096, compress: JPEG_QUALITY };
 
 function launchPicker(source: PhotoSource): Promise<ImagePicker.ImagePickerResult> {
   // At quality 1 the library's file is copied unchanged, but a camera JPEG would be twice the size.
@@ -13,22 +15,12 @@ function launchPicker(source: PhotoSource): Promise<ImagePicker.ImagePickerResul
     : ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images', quality: 1 });
 }
 
-async function convertToJpeg(uri: string): Promise<string> {
-  const context = ImageManipulator.manipulate(uri);
-  const image = await context.renderAsync();
-  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  // The decoded bitmap is native memory that the JavaScript garbage collector frees too late.
-  image.release();
-  context.release();
-  return result.uri;
-}
-
 async function readPhoto(uri: string): Promise<PickedPhoto> {
   const bytes = await new File(uri).bytes();
   // Only the content is reliable: Android's picker gives a HEIC file the extension ".jpeg".
   const contentType = detectImageContentType(bytes);
   if (contentType !== null) return { uri, bytes, contentType };
-  const jpegUri = await convertToJpeg(uri);
+  const { uri: jpegUri } = await saveJpeg(uri, CONVERSION_OPTIONS);
   return { uri: jpegUri, bytes: await new File(jpegUri).bytes(), contentType: 'image/jpeg' };
 }
 

@@ -30,7 +30,7 @@ export interface PhotoPicker {
 }
 
 export interface PhotoEncoder {
-  /** Resolves to a JPEG `data:` URL whose longer edge is `maxEdgePixels`. Rejects on failure. */
+  /** Resolves to a JPEG `data:` URL no larger than `maxEdgePixels` square. Rejects on failure. */
   encodeDataUrl(uri: string, maxEdgePixels: number): Promise<string>;
 }
 

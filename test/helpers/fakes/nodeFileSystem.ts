@@ -2,12 +2,12 @@ import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-/** The part of expo-file-system that the file stores use, on a temporary directory. */
+/** The part of expo-file-system that the adapters use, on a temporary directory. */
 class Entry {
   uri: string;
 
-  constructor(parent: { uri: string }, ...names: string[]) {
-    this.uri = path.join(parent.uri, ...names);
+  constructor(parent: string | { uri: string }, ...names: string[]) {
+    this.uri = path.join(typeof parent === 'string' ? parent : parent.uri, ...names);
   }
 
   get name() {
@@ -31,7 +31,10 @@ export class File extends Entry {
   }
 
   text = () => fs.promises.readFile(this.uri, 'utf8');
-  write = (text: string) => fs.writeFileSync(this.uri, text);
+  bytes = async () => new Uint8Array(await fs.promises.readFile(this.uri));
+  write = (content: string | Uint8Array, options?: { encoding: 'base64' }) =>
+    fs.writeFileSync(this.uri, content, options);
+  move = (destination: File) => fs.promises.rename(this.uri, destination.uri);
   moveSync = (destination: File) => fs.renameSync(this.uri, destination.uri);
   rename = (name: string) => fs.renameSync(this.uri, path.join(path.dirname(this.uri), name));
 }
@@ -48,6 +51,13 @@ export const Paths = {
   cache: new Directory(root, 'cache'),
   availableDiskSpace: Infinity,
 };
+
+export function createCacheFile(name: string, content: string | Uint8Array): File {
+  Paths.cache.create();
+  const file = new File(Paths.cache, name);
+  file.write(content);
+  return file;
+}
 
 export function listAllFiles(): string[] {
   const entries = fs.readdirSync(root.uri, { recursive: true, withFileTypes: true });
