@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { radii, sizes, spacing, type Theme } from '@vitrine/theme';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -16,6 +16,11 @@ const TAB_ICONS: Record<keyof TabParamList, { idle: IconName; selected: IconName
 };
 /** Four labels share one row, so they cannot follow the largest text sizes. */
 const MAX_LABEL_SCALE = 1.3;
+
+/** iOS has no trait for `role="tab"`, so VoiceOver would read only the label. */
+function describeTab(index: number, tabCount: number) {
+  return Platform.OS === 'ios' ? { text: `tab, ${index + 1} of ${tabCount}` } : undefined;
+}
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles(createStyles);
@@ -45,6 +50,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-label={route.name}
             aria-selected={isSelected}
+            accessibilityValue={describeTab(index, state.routes.length)}
             onPress={() => selectTab(route)}
             style={styles.tab}
           >
