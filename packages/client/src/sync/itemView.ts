@@ -1,4 +1,4 @@
-import { getPatchValues, type Item } from '@vitrine/domain';
+import { applyItemPatch, type Item } from '@vitrine/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { EditQueue, QueuedEdit } from './editQueue';
 import type { ItemCache } from './itemCache';
@@ -47,7 +47,7 @@ export function createItemView(cache: ItemCache, queue: EditQueue): StoreApi<Ite
     const refreshedIds = new Set(dollIds);
     for (const { dollId, patch } of queue.store.getState().pendingEdits) {
       const item = refreshedIds.has(dollId) && itemsById.get(dollId);
-      if (item) itemsById.set(dollId, { ...item, ...getPatchValues(patch) });
+      if (item) itemsById.set(dollId, applyItemPatch(item, patch));
     }
     store.setState(createViewState(itemsById));
   }

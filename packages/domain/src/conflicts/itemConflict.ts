@@ -1,7 +1,7 @@
 import { createDisplayValue, getFieldLabel, type DisplayValue } from '../details/displayValue';
 import type { ValueFormatters } from '../fields';
 import type { EditableFieldName, Item } from '../items/item';
-import { findConflictingFields, getPatchValues, type ItemPatch } from '../items/itemPatch';
+import { applyItemPatch, findConflictingFields, type ItemPatch } from '../items/itemPatch';
 import type { ConflictChoices, ConflictRow } from './conflictRow';
 
 export interface ItemConflictDescription {
@@ -18,7 +18,7 @@ export function describeItemConflict(
   patch: ItemPatch,
   formatters: ValueFormatters,
 ): ItemConflictDescription {
-  const myItem = { ...item, ...getPatchValues(patch) };
+  const myItem = applyItemPatch(item, patch);
   const conflictingNames = findConflictingFields(item, patch);
   const otherNames = (Object.keys(patch) as EditableFieldName[]).filter(
     (name) => name !== 'addedAt' && !conflictingNames.includes(name),

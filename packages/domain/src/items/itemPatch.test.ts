@@ -1,4 +1,5 @@
 import { buildItem } from '../../../../test/helpers/builders';
+import { MAX_PERSONAL_PHOTO_COUNT } from '../limits';
 import {
   createItemEdit,
   createMoveEdit,
@@ -83,5 +84,44 @@ describe('rebaseItemPatch', () => {
     const { patch } = rebaseItemPatch(buildItem({ removedAt: 5 }), QUANTITY_PATCH, []);
 
     expect(patch.removedAt).toEqual({ old: 5, new: null });
+  });
+});
+
+describe('a change of photoKeys', () => {
+  const ADDITION = { photoKeys: { old: [], new: ['mine'] } };
+
+  test('removes only its own key from a list that changed', () => {
+    const item = buildItem({ photoKeys: ['old', 'theirs'] });
+
+    expect(evaluateItemPatch(item, { photoKeys: { old: ['old'], new: [] } })).toEqual({
+      kind: 'write',
+      values: { photoKeys: ['theirs'] },
+    });
+  });
+
+  test('is already applied when the list has its key among others', () => {
+    const item = buildItem({ photoKeys: ['mine', 'theirs'] });
+
+    expect(evaluateItemPatch(item, ADDITION).kind).toBe('alreadyApplied');
+  });
+
+  test('conflicts when the merged list would exceed the limit', () => {
+    const photoKeys = Array.from({ length: MAX_PERSONAL_PHOTO_COUNT }, (_, index) => `${index}`);
+
+    expect(evaluateItemPatch(buildItem({ photoKeys }), ADDITION).kind).toBe('conflict');
+  });
+
+  test('keeps the stored keys when it is rebased', () => {
+    const { patch } = rebaseItemPatch(buildItem({ photoKeys: ['theirs'] }), ADDITION, []);
+
+    expect(patch.photoKeys.new).toEqual(['theirs', 'mine']);
+  });
+
+  test('keeps its key when it is merged with a later change of another list', () => {
+    const patch = mergeItemPatches(ADDITION, {
+      photoKeys: { old: ['theirs'], new: ['theirs', 'later'] },
+    });
+
+    expect(patch.photoKeys).toEqual({ old: [], new: ['mine', 'later'] });
   });
 });

@@ -1,5 +1,6 @@
-import { isEqual, mapValues } from 'es-toolkit';
+import { difference, isEqual, mapValues, union } from 'es-toolkit';
 import { z } from 'zod';
+import { MAX_PERSONAL_PHOTO_COUNT } from '../limits';
 import {
   editableFieldsSchema,
   type EditableFieldName,
@@ -68,13 +69,34 @@ export function invertItemEdit({ dollId, patch }: ItemEdit): ItemEdit {
   return { dollId, patch: Object.fromEntries(changes) };
 }
 
-export function getPatchValues(patch: ItemPatch): Partial<EditableFields> {
+function getPatchValues(patch: ItemPatch): Partial<EditableFields> {
   return Object.fromEntries(listChanges(patch).map(([name, change]) => [name, change.new]));
+}
+
+/**
+ * Rewrites the `photoKeys` change of `patch` so that it adds and removes the same keys in
+ * `storedKeys`. Choosing between two whole lists would lose one device's photo, so they conflict
+ * only when the merged list exceeds the limit.
+ */
+function rebasePhotoKeys(storedKeys: string[], patch: ItemPatch): ItemPatch {
+  const change = patch.photoKeys;
+  if (change === undefined || isEqual(storedKeys, change.old)) return patch;
+  const removedKeys = difference(change.old, change.new);
+  const addedKeys = difference(change.new, change.old);
+  const mergedKeys = union(difference(storedKeys, removedKeys), addedKeys);
+  if (mergedKeys.length > MAX_PERSONAL_PHOTO_COUNT) return patch;
+  return { ...patch, photoKeys: { old: storedKeys, new: mergedKeys } };
+}
+
+/** Returns `item` with the values of `patch`, whether or not they conflict. */
+export function applyItemPatch(item: Item, patch: ItemPatch): Item {
+  return { ...item, ...getPatchValues(rebasePhotoKeys(item.photoKeys, patch)) };
 }
 
 /** Combines two consecutive patches of one item. */
 export function mergeItemPatches(earlier: ItemPatch, later: ItemPatch): ItemPatch {
-  const laterChanges = listChanges(later).map(([name, change]) => [
+  const rebasedLater = earlier.photoKeys ? rebasePhotoKeys(earlier.photoKeys.new, later) : later;
+  const laterChanges = listChanges(rebasedLater).map(([name, change]) => [
     name,
     { old: (earlier[name] ?? change).old, new: change.new },
   ]);
@@ -83,7 +105,7 @@ export function mergeItemPatches(earlier: ItemPatch, later: ItemPatch): ItemPatc
 
 /** Lists the fields of `patch` whose stored value is neither `old` nor `new`. */
 export function findConflictingFields(item: Item, patch: ItemPatch): EditableFieldName[] {
-  return listChanges(patch)
+  return listChanges(rebasePhotoKeys(item.photoKeys, patch))
     .filter(([name]) => name !== 'addedAt') // Accompanies a move; the user never chooses it.
     .filter(([name, change]) => !areValuesEqual(name, item[name], change.old))
     .filter(([name, change]) => !areValuesEqual(name, item[name], change.new))
@@ -99,7 +121,7 @@ export type PatchEvaluation =
 export function evaluateItemPatch(item: Item, patch: ItemPatch): PatchEvaluation {
   if (findConflictingFields(item, patch).length > 0) return { kind: 'conflict' };
 
-  const pendingChanges = listChanges(patch).filter(
+  const pendingChanges = listChanges(rebasePhotoKeys(item.photoKeys, patch)).filter(
     ([name, change]) => !areValuesEqual(name, item[name], change.new),
   );
   if (pendingChanges.every(([name]) => name === 'addedAt')) return { kind: 'alreadyApplied' };
@@ -116,7 +138,9 @@ export function rebaseItemPatch(
   patch: ItemPatch,
   storedFieldsToKeep: readonly EditableFieldName[],
 ): ItemEdit {
-  const keptChanges = listChanges(patch).filter(([name]) => !storedFieldsToKeep.includes(name));
+  const keptChanges = listChanges(rebasePhotoKeys(item.photoKeys, patch)).filter(
+    ([name]) => !storedFieldsToKeep.includes(name),
+  );
   const values = getPatchValues(Object.fromEntries(keptChanges));
   return createItemEdit(item, { removedAt: null, ...values });
 }
