@@ -7,21 +7,29 @@ import type { MemoryServer } from './memoryServer';
 
 export const PAGE_SIZE = 3;
 const LATENCY_MS = 20;
+/** Android's limit per host. A transaction reads each item in its own request. */
+const CONCURRENT_READ_COUNT = 5;
 
-/** `losingAcknowledgements` applies edits but drops the response; `refusing` denies edits. */
-export type LinkMode = 'connected' | 'reset' | 'stalled' | 'losingAcknowledgements' | 'refusing';
+/** `losingAcknowledgements` applies edits but drops the response. */
+export type LinkMode = 'connected' | 'reset' | 'stalled' | 'losingAcknowledgements';
 
 /** The connection between one device and a memory server. */
 export function createMemoryLink(server: MemoryServer) {
-  const disconnections = createEmitter<void>();
+  const disconnections = createEmitter<LinkMode>();
   const link = {
     mode: 'connected' as LinkMode,
+    /** The server denies each transaction that edits this doll. */
+    refusedDollId: null as string | null,
+    /** Added to each round trip of a transaction. */
+    transactionDelayMs: 0,
+    /** Added to each page of items. */
+    pageTransferMs: 0,
     readItemCount: 0,
     /** The link resets once this many items have been read. */
     maxReadItemCount: Infinity,
     setMode(mode: LinkMode) {
       link.mode = mode;
-      if (mode === 'reset' || mode === 'stalled') disconnections.emit();
+      if (mode === 'reset' || mode === 'stalled') disconnections.emit(mode);
     },
   };
 
@@ -36,7 +44,8 @@ export function createMemoryLink(server: MemoryServer) {
     return response;
   }
 
-  function loadPage(cursor: number, previous?: Item): Promise<ItemPage> {
+  async function loadPage(cursor: number, previous?: Item): Promise<ItemPage> {
+    if (link.pageTransferMs > 0) await delay(link.pageTransferMs);
     const isAfterPrevious = ({ syncedAt, dollId }: Item) =>
       !previous ||
       syncedAt > previous.syncedAt ||
@@ -59,13 +68,19 @@ export function createMemoryLink(server: MemoryServer) {
     loadProducts: () => transmit(() => server.products),
     loadItemPage: loadPage,
 
-    applyEdits: (edits) =>
-      transmit(() => {
-        if (link.mode === 'refusing') throw new FirebaseError('permission-denied', 'Denied');
+    async applyEdits(edits, signal) {
+      const roundTripCount = Math.ceil(edits.length / CONCURRENT_READ_COUNT) + 1;
+      if (link.transactionDelayMs > 0) await delay(roundTripCount * link.transactionDelayMs);
+      signal.throwIfAborted();
+      return transmit(() => {
+        if (edits.some((edit) => edit.dollId === link.refusedDollId)) {
+          throw new FirebaseError('permission-denied', 'Denied');
+        }
         const outcomes = edits.map(server.applyEdit);
         if (link.mode === 'losingAcknowledgements') throw new TypeError('Connection reset');
         return outcomes;
-      }),
+      });
+    },
 
     listenForChanges(cursor, { onItems, onInterrupt }) {
       if (link.mode === 'reset' || link.mode === 'stalled') setTimeout(onInterrupt);

@@ -6,9 +6,16 @@ export const DEFAULT_REQUEST_TIMEOUT_MS = 15_000;
 /** A network call. `signal` aborts once its result is no longer awaited. */
 export type Operation<Value> = (signal: AbortSignal) => Promise<Value>;
 
+export interface RequestOptions {
+  /** Defaults to the client's `requestTimeoutMs`. */
+  timeoutMs?: number;
+  /** Multiplies the timeout, for an operation with several round trips or a large response. */
+  timeoutFactor?: number;
+}
+
 export type SendRequest = <Value>(
   operation: Operation<Value>,
-  options?: { timeoutMs?: number },
+  options?: RequestOptions,
 ) => Promise<RequestResult<Value>>;
 
 /** Resolves when `signal` aborts or, if given, after `timeoutMs`. Leaves no timer or listener. */

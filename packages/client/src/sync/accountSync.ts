@@ -47,11 +47,12 @@ export async function openAccountSync(options: AccountSyncOptions) {
   const lifetime = new AbortController();
   let hasNetwork = true;
 
-  const sendSyncRequest: SendRequest = async (operation, { timeoutMs = requestTimeoutMs } = {}) => {
+  const sendSyncRequest: SendRequest = async (operation, requestOptions = {}) => {
+    const { timeoutMs = requestTimeoutMs, timeoutFactor = 1 } = requestOptions;
     if (!hasNetwork) return { kind: 'offline' };
     const verifiedOperation = (signal: AbortSignal) =>
       options.verifyIdentity().then(() => operation(signal));
-    return runWithTimeout(verifiedOperation, timeoutMs, lifetime.signal);
+    return runWithTimeout(verifiedOperation, timeoutMs * timeoutFactor, lifetime.signal);
   };
 
   /** A request outside the sync loop. When it gets no response, the loop checks the connection. */

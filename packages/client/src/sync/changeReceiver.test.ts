@@ -56,6 +56,16 @@ test('a first sync that breaks among items with one timestamp loads all of them 
   expect(countItems(device)).toBe(ITEM_COUNT);
 });
 
+test('a first sync finishes when a page takes 40 s to arrive', async () => {
+  const device = createSimulatedDevice(createMemoryServer([buildItem()]));
+  device.link.pageTransferMs = 40_000;
+
+  await device.startApp();
+  await advanceUntilSettled();
+
+  expect(device.sync.syncStore.getState().status).toBe('online');
+});
+
 test('a partial first sync is not stored as the collection', async () => {
   const device = createSimulatedDevice(createServer());
   device.link.maxReadItemCount = PAGE_SIZE;

@@ -1,12 +1,14 @@
 import type { Item } from '@vitrine/domain';
 import { unwrapResult } from '../requests/requestResult';
-import { waitForAbort, type Operation, type SendRequest } from '../requests/sendRequest';
+import type { Operation, RequestOptions, SendRequest } from '../requests/sendRequest';
 import type { AccountSettings } from './accountSettings';
 import type { ItemCache } from './itemCache';
 import type { ItemPage, RemoteAccount } from './remoteAccount';
 
 /** A write is assumed to be readable at most this long after its server timestamp. */
 export const COMMIT_MARGIN_MS = 5000;
+/** A full page is several hundred kilobytes. The smaller requests beside it detect a stall. */
+const PAGE_REQUEST_OPTIONS = { timeoutFactor: 6 };
 
 interface Dependencies {
   remote: RemoteAccount;
@@ -17,8 +19,12 @@ interface Dependencies {
 
 /** Creates the steps that bring the server's changes to this device. Each throws on a failure. */
 export function createChangeReceiver({ remote, sendRequest, cache, settings }: Dependencies) {
-  async function load<Value>(operation: Operation<Value>, signal: AbortSignal): Promise<Value> {
-    const value = unwrapResult(await sendRequest(operation));
+  async function load<Value>(
+    operation: Operation<Value>,
+    signal: AbortSignal,
+    options?: RequestOptions,
+  ): Promise<Value> {
+    const value = unwrapResult(await sendRequest(operation, options));
     if (signal.aborted) throw new Error('Sync attempt aborted');
     return value;
   }
@@ -30,7 +36,7 @@ export function createChangeReceiver({ remote, sendRequest, cache, settings }: D
     let loadPage: ItemPage['loadNextPage'] = () => remote.loadItemPage(cache.getCursor());
     try {
       while (loadPage) {
-        const page: ItemPage = await load(loadPage, signal);
+        const page: ItemPage = await load(loadPage, signal, PAGE_REQUEST_OPTIONS);
         items.push(...page.items);
         loadPage = page.loadNextPage;
       }
@@ -61,22 +67,22 @@ export function createChangeReceiver({ remote, sendRequest, cache, settings }: D
     },
 
     /** Applies live changes. Resolves when the listeners are interrupted or `signal` aborts. */
-    async listenForChanges(signal: AbortSignal): Promise<void> {
-      const interruption = new AbortController();
-      const stopListening = remote.listenForChanges(cache.getCursor(), {
-        onProfile: settings.setServerProfile,
-        onProducts: settings.setProducts,
-        onItems: cache.mergeReadItems,
-        onInterrupt: () => interruption.abort(),
+    listenForChanges(signal: AbortSignal): Promise<void> {
+      return new Promise((resolve) => {
+        const unsubscribe = remote.listenForChanges(cache.getCursor(), {
+          onProfile: settings.setServerProfile,
+          onProducts: settings.setProducts,
+          onItems: cache.mergeReadItems,
+          onInterrupt: stopListening,
+        });
+        signal.addEventListener('abort', stopListening);
+
+        function stopListening(): void {
+          signal.removeEventListener('abort', stopListening);
+          unsubscribe();
+          resolve();
+        }
       });
-      function finishListening() {
-        signal.removeEventListener('abort', finishListening);
-        interruption.abort();
-      }
-      interruption.signal.addEventListener('abort', stopListening);
-      signal.addEventListener('abort', finishListening);
-      await waitForAbort(interruption.signal);
-      finishListening();
     },
   };
 }

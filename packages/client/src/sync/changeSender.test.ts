@@ -1,3 +1,4 @@
+import { createItemEdit } from '@vitrine/domain';
 import { buildItem } from '../../../../test/helpers/builders';
 import { createMemoryServer } from '../../../../test/helpers/simulation/memoryServer';
 import {
@@ -116,10 +117,45 @@ test('a conflict does not block the edit of another doll', async () => {
 test('an edit that the server refuses becomes a conflict', async () => {
   await device.editItem('a', { quantity: 2 });
 
-  device.link.setMode('refusing');
-  await advanceUntilSettled();
+  device.link.refusedDollId = 'a';
+  await reconnectDevice();
 
   expect(device.getQueue()).toMatchObject({ pendingEdits: [], conflicts: [{ dollId: 'a' }] });
+});
+
+test('a refused edit does not hold back the edit of another doll in its batch', async () => {
+  await device.editItem('a', { quantity: 2 });
+  await device.editItem('b', { quantity: 3 });
+
+  device.link.refusedDollId = 'a';
+  await reconnectDevice();
+
+  expect(server.itemsById.get('b').quantity).toBe(3);
+});
+
+test('photos added on two devices are both kept', async () => {
+  await device.editItem('a', { photoKeys: ['mine'] });
+  changeOnServer('a', { photoKeys: ['theirs'] });
+
+  await reconnectDevice();
+
+  expect(server.itemsById.get('a').photoKeys).toEqual(['theirs', 'mine']);
+});
+
+test.each([
+  ['with', true],
+  ['without', false],
+])('a bulk edit %s offline mode is saved over a 4 s round trip', async (_label, isToggleOn) => {
+  const items = Array.from({ length: 20 }, () => buildItem());
+  for (const item of items) server.writeItem(item);
+  await reconnectDevice();
+  device.sync.setOfflineToggle(isToggleOn);
+  device.link.transactionDelayMs = 4000;
+
+  void device.sync.editItems(items.map((item) => createItemEdit(item, { quantity: 2 })));
+  await advanceUntilSettled();
+
+  expect(server.writtenItems.filter((item) => item.quantity === 2)).toHaveLength(20);
 });
 
 test('the queue survives a damaged snapshot', async () => {

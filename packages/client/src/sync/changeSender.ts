@@ -1,17 +1,13 @@
+import type { ItemEdit } from '@vitrine/domain';
 import { isEmptyObject } from 'es-toolkit';
 import { unwrapResult } from '../requests/requestResult';
-import { getRetryDelayMs, type SendRequest } from '../requests/sendRequest';
+import { getRetryDelayMs } from '../requests/sendRequest';
 import { MAX_DELTA_ITEM_COUNT } from '../storage/snapshotFiles';
 import type { AccountSettings } from './accountSettings';
-import { takeEditBatch } from './editBatch';
-import type { EditQueue, QueuedEdit } from './editQueue';
-import type { ItemCache } from './itemCache';
-import type { RemoteAccount } from './remoteAccount';
+import { sendEditBatch, takeEditBatch, type BatchDependencies } from './editBatch';
+import type { EditQueue } from './editQueue';
 
-interface Dependencies {
-  remote: RemoteAccount;
-  sendRequest: SendRequest;
-  cache: ItemCache;
+interface Dependencies extends BatchDependencies {
   queue: EditQueue;
   settings: AccountSettings;
   /** Called at the first of consecutive failures, so that the connection can be checked once. */
@@ -32,18 +28,23 @@ export function createChangeSender(dependencies: Dependencies): () => void {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   signal.addEventListener('abort', () => clearTimeout(retryTimer));
 
-  async function sendEditBatch(batch: QueuedEdit[]): Promise<void> {
-    const result = await sendRequest((requestSignal) => remote.applyEdits(batch, requestSignal));
-    if (result.kind === 'rejected') {
-      // A refused edit would block the queue forever, so the user decides about it.
-      for (const edit of batch) await queue.addConflict(edit);
-    } else {
-      const outcomes = unwrapResult(result);
-      for (const { kind, edit } of outcomes) {
-        if (kind === 'conflict') await queue.addConflict(edit);
-      }
-      cache.mergeWrittenItems(outcomes.map((outcome) => outcome.item));
+  /** Returns the edits of `batch` that the server did not apply. Throws on a transient failure. */
+  async function applyBatch(batch: ItemEdit[]): Promise<ItemEdit[]> {
+    const result = await sendEditBatch(dependencies, batch);
+    if (result.kind !== 'rejected') {
+      return unwrapResult(result).flatMap(({ kind, edit }) => (kind === 'conflict' ? [edit] : []));
     }
+    if (batch.length === 1) return batch;
+
+    // One refused edit fails its whole transaction, so each edit gets its own.
+    const unappliedEdits: ItemEdit[] = [];
+    for (const edit of batch) unappliedEdits.push(...(await applyBatch([edit])));
+    return unappliedEdits;
+  }
+
+  async function sendOldestEdits(): Promise<void> {
+    const batch = takeEditBatch(getPendingEdits());
+    for (const edit of await applyBatch(batch)) await queue.addConflict(edit);
     // Without this save, an offline start after a crash would show the old values. A long replay
     // saves near its end only, because each of its saves would rewrite the whole snapshot.
     if (getPendingEdits().length <= MAX_DELTA_ITEM_COUNT) await cache.saveSnapshot();
@@ -64,7 +65,7 @@ export function createChangeSender(dependencies: Dependencies): () => void {
     clearTimeout(retryTimer);
     try {
       while (getPendingEdits().length > 0 || !isEmptyObject(getProfileChanges())) {
-        if (getPendingEdits().length > 0) await sendEditBatch(takeEditBatch(getPendingEdits()));
+        if (getPendingEdits().length > 0) await sendOldestEdits();
         else await sendProfileChanges();
         failureCount = 0;
       }

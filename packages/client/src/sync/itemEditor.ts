@@ -7,17 +7,13 @@ import {
 } from '@vitrine/domain';
 import type { StoreApi } from 'zustand/vanilla';
 import type { RequestFailure, RequestResult } from '../requests/requestResult';
-import type { SendRequest } from '../requests/sendRequest';
-import { takeEditBatch } from './editBatch';
+import { sendEditBatch, takeEditBatch, type BatchDependencies } from './editBatch';
 import type { EditQueue } from './editQueue';
-import type { ItemCache } from './itemCache';
 import type { ItemViewState } from './itemView';
-import type { AddItemOutcome, RemoteAccount } from './remoteAccount';
+import type { AddItemOutcome } from './remoteAccount';
 
 export interface EditItemsOptions {
   onProgress?: (finishedCount: number) => void;
-  /** Sends the edits now even in offline mode, so that the result lists every conflict. */
-  requiresConnection?: boolean;
 }
 
 export interface EditItemsResult {
@@ -35,10 +31,7 @@ const STORAGE_FAILURE: RequestFailure = {
   message: "This change couldn't be saved on your device. Free up some space and try again.",
 };
 
-interface Dependencies {
-  remote: RemoteAccount;
-  sendRequest: SendRequest;
-  cache: ItemCache;
+interface Dependencies extends BatchDependencies {
   queue: EditQueue;
   view: StoreApi<ItemViewState>;
   isOfflineModeActive: () => boolean;
@@ -64,12 +57,11 @@ export function createItemEditor(dependencies: Dependencies) {
     let unsentEdits = edits;
     while (unsentEdits.length > 0) {
       const batch = takeEditBatch(unsentEdits);
-      const result = await sendRequest((signal) => remote.applyEdits(batch, signal));
+      const result = await sendEditBatch(dependencies, batch);
       if (result.kind !== 'ok') {
         return { savedEdits, conflicts, failedEdits: unsentEdits, failure: result };
       }
 
-      cache.mergeWrittenItems(result.value.map((outcome) => outcome.item));
       for (const { kind, edit, item } of result.value) {
         if (kind === 'saved') savedEdits.push(edit);
         else conflicts.push({ edit, item });
@@ -99,10 +91,9 @@ export function createItemEditor(dependencies: Dependencies) {
 
     // Edits that remain queued after offline mode was turned off must still be applied first.
     const isQueueInUse = isOfflineModeActive() || queue.store.getState().pendingEdits.length > 0;
-    const result =
-      isQueueInUse && !options.requiresConnection
-        ? await queueEdits(applicableEdits)
-        : await sendEdits(applicableEdits, options);
+    const result = isQueueInUse
+      ? await queueEdits(applicableEdits)
+      : await sendEdits(applicableEdits, options);
     return { ...result, conflicts: knownConflicts.concat(result.conflicts) };
   }
 
