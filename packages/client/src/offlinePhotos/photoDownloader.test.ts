@@ -100,3 +100,28 @@ test('deletes the photos when offline mode is turned off', async () => {
 
   expect(device.photoFiles.size).toBe(0);
 });
+
+describe('the photos of a removed doll', () => {
+  async function removeDollOffline() {
+    await startDownloader();
+    device.link.setMode('reset');
+    await advanceUntilSettled();
+    await device.editItem(device.sync.itemStore.getState().owned[0].dollId, { removedAt: 1 });
+    await advanceUntilSettled();
+  }
+
+  test('stay while offline, where Undo could not download them again', async () => {
+    await removeDollOffline();
+
+    expect(device.photoFiles.size).toBe(4);
+  });
+
+  test('are deleted when the connection returns', async () => {
+    await removeDollOffline();
+
+    device.link.setMode('connected');
+    await advanceUntilSettled();
+
+    expect(device.photoFiles.size).toBe(0);
+  });
+});

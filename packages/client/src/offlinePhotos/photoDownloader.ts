@@ -87,22 +87,27 @@ export async function openPhotoDownloader({ userId, sync, mediaStore, fileStore 
     }
   }
 
-  async function updateFiles(store: PhotoFileStore): Promise<void> {
-    if (lifetime.signal.aborted || !sync.hasCompleteSnapshot()) return;
-    const { owned, wishlist } = sync.itemStore.getState();
-    const files = isActive() ? listPhotoFiles([...owned, ...wishlist]) : [];
+  async function removeUnusedFiles(store: PhotoFileStore, files: PhotoFile[]): Promise<void> {
     const fileNames = new Set(files.map(getFileName));
     for (const fileName of [...byteCounts.keys()].filter((name) => !fileNames.has(name))) {
       byteCounts.delete(fileName);
       await store.removeFile(userId, fileName);
     }
+  }
+
+  async function updateFiles(store: PhotoFileStore): Promise<void> {
+    if (lifetime.signal.aborted || !sync.hasCompleteSnapshot()) return;
+    const { owned, wishlist } = sync.itemStore.getState();
+    const files = isActive() ? listPhotoFiles([...owned, ...wishlist]) : [];
+    // Without a connection, undoing a removal could not download its files again.
+    if (isOnline() || !isActive()) await removeUnusedFiles(store, files);
 
     missingFiles = files.filter((file) => !byteCounts.has(getFileName(file)));
     const isComplete = missingFiles.length === 0;
     statusStore.setState({
       phase: !isActive() ? 'off' : isComplete ? 'complete' : 'downloading',
       fileCount: files.length,
-      downloadedFileCount: byteCounts.size,
+      downloadedFileCount: files.length - missingFiles.length,
       byteCount: [...byteCounts.values()].reduce((sum, byteCount) => sum + byteCount, 0),
     });
     if (isComplete) return;
@@ -110,8 +115,9 @@ export async function openPhotoDownloader({ userId, sync, mediaStore, fileStore 
     await Promise.all(
       Array.from({ length: CONCURRENT_DOWNLOAD_COUNT }, () => downloadMissingFiles(store)),
     );
-    if (byteCounts.size === files.length) return statusStore.setState({ phase: 'complete' });
-    if (statusStore.getState().phase !== 'diskFull') statusStore.setState({ phase: 'waiting' });
+    const { phase, downloadedFileCount } = statusStore.getState();
+    if (downloadedFileCount === files.length) return statusStore.setState({ phase: 'complete' });
+    if (phase !== 'diskFull') statusStore.setState({ phase: 'waiting' });
     scheduleRetry();
   }
 
