@@ -7,6 +7,7 @@ import {
   seedItems,
 } from '../helpers/accounts';
 import { buildDoll, buildItem } from '../helpers/builders';
+import { loseNextResponse } from '../helpers/loseNextResponse';
 import { createTestClient, disposeTestClients } from '../helpers/testClient';
 import { waitUntil } from '../helpers/waitUntil';
 
@@ -56,14 +57,27 @@ test('a doll added on one device appears on another', async () => {
   await waitUntil(() => expect(getOwnedItems(otherDevice.session)[0].dollId).toBe(doll.id));
 });
 
-test('adding a doll twice at once creates one item', async () => {
+test('of two simultaneous additions of one doll to different lists, one is a duplicate', async () => {
   const doll = buildDoll();
   await seedCatalogDolls([doll]);
   const { session } = await signIn();
 
-  const results = await Promise.all([1, 2].map(() => session.addItem(doll.id, 'owned')));
+  const results = await Promise.all(
+    ['owned', 'wishlist'].map((status) => session.addItem(doll.id, status)),
+  );
 
   expect(results.map(({ value }) => value.kind).sort()).toEqual(['added', 'duplicate']);
+});
+
+test('an addition whose acknowledgement is lost is not reported as a duplicate', async () => {
+  const doll = buildDoll();
+  await seedCatalogDolls([doll]);
+  const { session } = await signIn();
+  loseNextResponse(':commit');
+
+  const { value } = await session.addItem(doll.id, 'owned');
+
+  expect(value.kind).toBe('added');
 });
 
 test('adding a removed doll again brings its personal details back', async () => {

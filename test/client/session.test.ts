@@ -1,6 +1,7 @@
 import { createItemEdit } from '@vitrine/domain';
 import { createTestAccount, readDocument } from '../helpers/accounts';
 import { buildItem } from '../helpers/builders';
+import { loseNextResponse } from '../helpers/loseNextResponse';
 import { createTestClient, createTestDevice, disposeTestClients } from '../helpers/testClient';
 import { waitUntil } from '../helpers/waitUntil';
 
@@ -75,4 +76,34 @@ test('deleting the account removes its data from the device', async () => {
   await client.deleteAccount();
 
   expect([...device.stores.values, ...device.stores.textFiles]).toEqual([]);
+});
+
+test('a deletion whose response is lost still removes the data from the device', async () => {
+  const { client, device } = await createTestClient(
+    await createTestAccount({ items: [buildItem()] }),
+  );
+  loseNextResponse('deleteAccount');
+
+  await client.deleteAccount();
+
+  await waitUntil(() => expect([...device.stores.values, ...device.stores.textFiles]).toEqual([]));
+});
+
+test('a sign-out that the app’s exit interrupts is finished at the next start', async () => {
+  const { client, device } = await createTestClient(await createTestAccount());
+  const { auth } = device.clientOptions.firebase;
+  // Auth holds a sign-out back until it has started, which takes 30 s on a stalled connection.
+  const signOutSpy = jest.spyOn(auth, 'signOut').mockRejectedValueOnce(new Error('App exited'));
+  await client.signOut();
+  await client.dispose();
+  signOutSpy.mockRestore();
+
+  const restartedClient = device.startClient();
+
+  await waitUntil(() => restartedClient.authStore.getState().kind !== 'loading');
+  await restartedClient.dispose();
+  expect([restartedClient.authStore.getState().kind, auth.currentUser?.uid]).toEqual([
+    'signedOut',
+    undefined,
+  ]);
 });

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { FirebaseError } from 'firebase/app';
 import { GoogleAuthProvider, signInWithCredential, type User } from 'firebase/auth';
 import { z } from 'zod';
@@ -5,9 +6,12 @@ import { createStore } from 'zustand/vanilla';
 import type { ClientOptions } from './clientOptions';
 import type { RequestResult } from './requests/requestResult';
 import { openSession, sessionUserSchema, type Session, type SessionUser } from './session/session';
+import { createAccountStorage } from './storage/accountStorage';
 import { parseStoredValue, serializeStoredValue } from './storage/storedValue';
 
 const ACTIVE_USER_KEY = 'vitrine/activeUser';
+/** Holds a user ID from the start of that user's sign-out to its end. */
+const SIGNING_OUT_KEY = 'vitrine/signingOut';
 const DELETE_ACCOUNT_TIMEOUT_MS = 300_000;
 
 export type AuthState =
@@ -43,38 +47,65 @@ export function createClient(options: ClientOptions) {
     authStore.setState({ kind: 'signedIn', session: await openSession(options, user) }, true);
   }
 
-  async function endSession({ removesLocalData }: { removesLocalData: boolean }): Promise<void> {
+  async function closeSession(): Promise<void> {
     const session = getSession();
-    if (session === null) return;
     authStore.setState({ kind: 'signedOut' }, true);
-    await session.close();
-    if (removesLocalData) await session.storage.removeAll();
+    await session?.close();
+  }
+
+  async function readValue<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | null> {
+    const [pair] = await keyValueStore.multiGet([key]);
+    return parseStoredValue(pair?.[1] ?? null, schema);
+  }
+
+  function writeValue(key: string, value: unknown): Promise<void> {
+    return keyValueStore.multiSet([[key, serializeStoredValue(value)]]);
+  }
+
+  async function finishSignOut(userId: string): Promise<void> {
+    await closeSession();
+    await createAccountStorage(options, userId).removeAll();
     await keyValueStore.multiRemove([ACTIVE_USER_KEY]);
+    await auth.signOut();
+    await keyValueStore.multiRemove([SIGNING_OUT_KEY]);
   }
 
   // Auth can take 30 seconds to start offline, so the last user's session opens without it.
   async function restoreSession(): Promise<void> {
-    const [pair] = await keyValueStore.multiGet([ACTIVE_USER_KEY]);
-    const user = parseStoredValue(pair?.[1] ?? null, sessionUserSchema);
+    const signingOutUserId = await readValue(SIGNING_OUT_KEY, z.string());
+    if (signingOutUserId !== null) return finishSignOut(signingOutUserId);
+    const user = await readValue(ACTIVE_USER_KEY, sessionUserSchema);
     if (user) await startSession(user);
   }
 
+  /**
+   * Ends a session that Auth has ended. Auth does not tell a deleted account from a revoked sign-in,
+   * so the local data stays only while it holds edits that the server lacks.
+   */
+  async function endExpiredSession(session: Session): Promise<void> {
+    await closeSession();
+    const { pendingEdits, conflicts } = session.queueStore.getState();
+    if (pendingEdits.length + conflicts.length === 0) await session.storage.removeAll();
+    await keyValueStore.multiRemove([ACTIVE_USER_KEY]);
+  }
+
   async function followAuthUser(authUser: User | null): Promise<void> {
-    if (authUser && authUser.uid === getSession()?.userId) return;
-    // An expired or revoked sign-in keeps the edit queue until that user returns.
-    await endSession({ removesLocalData: !options.supportsOfflineMode });
+    const session = getSession();
+    if (authUser && authUser.uid === session?.userId) return;
+    if (session) await endExpiredSession(session);
     if (authUser === null) return authStore.setState({ kind: 'signedOut' }, true);
 
     const user = { userId: authUser.uid, displayName: authUser.displayName, email: authUser.email };
-    await keyValueStore.multiSet([[ACTIVE_USER_KEY, serializeStoredValue(user)]]);
+    await writeValue(ACTIVE_USER_KEY, user);
     await startSession(user);
   }
 
-  /** Ends the session and deletes the account's data on this device, queued edits included. */
-  function signOut(): Promise<void> {
+  function signOutUser(userId: string): Promise<void> {
     return runTransition(async () => {
-      await endSession({ removesLocalData: true });
-      await auth.signOut();
+      // Auth signs out only once it has started. If the app exits first, the next start finishes
+      // the sign-out. A full disk must not prevent it.
+      await writeValue(SIGNING_OUT_KEY, userId).catch(noop);
+      await finishSignOut(userId);
     });
   }
 
@@ -86,7 +117,12 @@ export function createClient(options: ClientOptions) {
   return {
     authStore,
     getSession,
-    signOut,
+
+    /** Ends the session and deletes the account's data on this device, queued edits included. */
+    async signOut(): Promise<void> {
+      const session = getSession();
+      if (session) await signOutUser(session.userId);
+    },
 
     /** Resolves to whether the sign-in succeeded, once the session is open. */
     async signInWithGoogleIdToken(idToken: string): Promise<boolean> {
@@ -107,10 +143,7 @@ export function createClient(options: ClientOptions) {
       const result = await session.callFunction('deleteAccount', {}, z.unknown(), {
         timeoutMs: DELETE_ACCOUNT_TIMEOUT_MS,
       });
-      if (result.kind !== 'ok') return result;
-      await signOut();
-      // Auth may have ended the session first, which keeps local data.
-      await session.storage.removeAll();
+      if (result.kind === 'ok') await signOutUser(session.userId);
       return result;
     },
 

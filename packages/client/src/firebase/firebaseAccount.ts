@@ -1,4 +1,5 @@
 import { MAX_SHORT_TEXT_LENGTH, profileSchema } from '@vitrine/domain';
+import { FirebaseError } from 'firebase/app';
 import type { Auth, User } from 'firebase/auth';
 import {
   collection,
@@ -23,7 +24,7 @@ import type { FirebaseConnection } from './firebaseConnection';
 import { parseItemDocument } from './itemDocument';
 import { addCatalogItem, applyItemEdits } from './itemTransactions';
 
-/** A page must arrive within one request timeout on a poor connection. */
+/** An interrupted load repeats at most one page. */
 const ITEM_PAGE_SIZE = 250;
 
 /** Waits for Auth to restore its session, and throws unless `userId` is the signed-in user. */
@@ -32,6 +33,20 @@ export async function requireUser(auth: Auth, userId: string): Promise<User> {
   const user = auth.currentUser;
   if (user?.uid !== userId) throw new Error(`Expected user ${userId}, received ${user?.uid}`);
   return user;
+}
+
+/** The issue time of a fresh ID token is a server time that costs no document read. */
+async function getTokenIssueTime(auth: Auth, userId: string): Promise<number> {
+  const user = await requireUser(auth, userId);
+  try {
+    const { claims } = await user.getIdTokenResult(true);
+    return Number(claims.iat) * 1000;
+  } catch (error) {
+    // Auth ends the sign-in itself for an expired token, but would retry an invalid one forever.
+    const isInvalid = error instanceof FirebaseError && error.code === 'auth/invalid-refresh-token';
+    if (isInvalid && auth.currentUser === user) await auth.signOut();
+    throw error;
+  }
 }
 
 // `startAfter` on a snapshot also compares the document ID, so items can share a timestamp.
@@ -50,12 +65,7 @@ export function createFirebaseAccount(firebase: FirebaseConnection, userId: stri
   const items = collection(profile, 'items');
 
   return {
-    // The issue time of a fresh ID token is a server time that costs no document read.
-    async getServerTime() {
-      const user = await requireUser(auth, userId);
-      const { claims } = await user.getIdTokenResult(true);
-      return Number(claims.iat) * 1000;
-    },
+    getServerTime: () => getTokenIssueTime(auth, userId),
 
     async loadProfile(defaultProfile) {
       const snapshot = await getDoc(profile);

@@ -72,19 +72,25 @@ export function addCatalogItem(
   { userId, dollId, status }: { userId: string; dollId: string; status: ItemStatus },
   signal: AbortSignal,
 ): Promise<AddItemOutcome> {
+  // The SDK runs the callback again after a lost acknowledgement, and it then finds its own write.
+  let hasAttemptedWrite = false;
   return runAbortableTransaction<AddItemOutcome>(items, signal, async (transaction) => {
     const [itemSnapshot, dollSnapshot] = await Promise.all([
       transaction.get(doc(items, dollId)),
       transaction.get(doc(items.firestore, 'catalog', dollId)),
     ]);
 
-    if (itemSnapshot.exists()) {
-      const storedItem = parseItemDocument(itemSnapshot.data());
-      if (storedItem.removedAt === null) return { kind: 'duplicate', item: storedItem };
+    const storedItem = itemSnapshot.exists() ? parseItemDocument(itemSnapshot.data()) : null;
+    if (storedItem?.removedAt === null) {
+      const isOwnWrite = hasAttemptedWrite && storedItem.status === status;
+      return { kind: isOwnWrite ? 'added' : 'duplicate', item: storedItem };
+    }
+
+    hasAttemptedWrite = true;
+    if (storedItem) {
       const restoreEdit = createRestoreEdit(storedItem, status, Date.now());
       return { kind: 'added', item: writeEdit(transaction, items, storedItem, restoreEdit).item };
     }
-
     const doll = catalogDollSchema.parse({ ...dollSnapshot.data(), id: dollId });
     const item = createItem(doll, status, Date.now());
     transaction.set(itemSnapshot.ref, { ...createItemUpdate(item), userId });
