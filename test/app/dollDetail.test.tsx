@@ -174,6 +174,37 @@ describe('Personal Details Edit', () => {
     expect(screen.getByLabelText('Purchase price: $40.00')).toBeOnTheScreen();
   });
 
+  test('the form does not say "offline" when the server refuses to sync', async () => {
+    const { client } = await renderPersonalDetails();
+
+    client.getSession().syncStore.setState({ status: 'refused' });
+
+    expect(await screen.findByText(/Save it once syncing works again/)).toBeOnTheScreen();
+    expect(screen.queryByText("You're offline")).not.toBeOnTheScreen();
+  });
+
+  test.each([
+    ['changed again', '45', 4500],
+    ['put back', '', null],
+  ])('a value %s after an unconfirmed save is stored', async (_label, text, expectedCents) => {
+    const { user, account, item, client } = await renderPersonalDetails();
+    const session = client.getSession();
+    const { editItems, itemStore } = session;
+    await fillInput('Purchase price', '40');
+    jest.spyOn(session, 'editItems').mockImplementationOnce(async (edits) => {
+      await editItems(edits);
+      return { savedEdits: [], conflicts: [], failedEdits: edits, failure: { kind: 'offline' } };
+    });
+    await pressButton(user, 'Save');
+    await screen.findByText('Not saved');
+    await waitFor(() => expect(itemStore.getState().owned[0].purchasePriceCents).toBe(4000));
+
+    await fillInput('Purchase price', text);
+    await saveAndReturn(user);
+
+    expect((await readItem(account, item.dollId)).purchasePriceCents).toBe(expectedCents);
+  });
+
   test('a field that was changed elsewhere and not in the form keeps its new value', async () => {
     const app = await renderPersonalDetails();
     await fillInput('Purchase price', '40');
@@ -249,6 +280,15 @@ describe('a queued conflict', () => {
     await screen.findByText('Nothing to review');
     await waitForStoredPrice(app, 4000);
     expect(await readItem(app.account, app.item.dollId)).toMatchObject({ removedAt: null });
+  });
+
+  test('that no other change explains is not blamed on another device', async () => {
+    const app = await queueConflictingPrice({ purchasePriceCents: 5500 });
+    await changeElsewhere(app, { purchasePriceCents: null });
+
+    await pressButton(app.user, 'Review');
+
+    expect(await screen.findByText(/These changes haven't been saved/)).toBeOnTheScreen();
   });
 
   test('can be discarded, which keeps the stored value', async () => {

@@ -30,6 +30,7 @@ export type { Confirmation } from './forms/confirmation';
 export type { ConflictPrompt } from './forms/conflictPrompt';
 export { useQueuedConflictPrompt } from './forms/useItemConflictPrompt';
 export * from './forms/usePersonalDetailsEditor';
+export * from './forms/useUnavailableSaveWording';
 export * from './photos/usePersonalPhotos';
 export { PHOTO_NOT_UPLOADED_MESSAGE, type LocalPhoto } from './photos/usePhotoUpload';
 export * from './account/useAccountDeletion';

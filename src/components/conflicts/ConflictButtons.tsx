@@ -1,4 +1,4 @@
-import type { ConflictPrompt } from '@vitrine/client';
+import { useUnavailableSaveWording, type ConflictPrompt } from '@vitrine/client';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 
@@ -8,12 +8,14 @@ interface ConflictButtonsProps {
 }
 
 export function ConflictButtons({ prompt, canSave }: ConflictButtonsProps) {
-  const message = canSave
-    ? prompt.errorMessage
-    : "You're offline. Save when you have a connection.";
+  const unavailableWording = useUnavailableSaveWording();
+  const { errorMessage } = prompt;
   return (
     <>
-      {message !== null && <Banner tone="danger" icon="alert-circle-outline" message={message} />}
+      {!canSave && <Banner tone="warning" icon="cloud-offline-outline" {...unavailableWording} />}
+      {canSave && errorMessage !== null && (
+        <Banner tone="danger" icon="alert-circle-outline" message={errorMessage} />
+      )}
       <Button
         label={prompt.applyLabel}
         isLoading={prompt.isSaving}

@@ -1,3 +1,4 @@
+import { useUnavailableSaveWording } from '@vitrine/client';
 import { spacing } from '@vitrine/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,18 +16,11 @@ interface SaveBarProps {
 /** The save button of a form, under the reason why a save failed or is unavailable. */
 export function SaveBar({ label, editor, banner }: SaveBarProps) {
   const { save, isSaving, canSave, errorMessage } = editor;
+  const unavailableWording = useUnavailableSaveWording();
 
   function renderBanner() {
     if (!canSave) {
-      const message = 'What you entered stays here. Save it when you have a connection.';
-      return (
-        <Banner
-          tone="warning"
-          icon="cloud-offline-outline"
-          title="You're offline"
-          message={message}
-        />
-      );
+      return <Banner tone="warning" icon="cloud-offline-outline" {...unavailableWording} />;
     }
     if (errorMessage === null || isSaving) return banner;
     return (

@@ -114,7 +114,7 @@ export const EDITING_FLOWS: Flow[] = [
       await waitForText(page, 'Already in the catalog?');
       await capture('new-doll');
       await network.goOffline();
-      await waitForText(page, 'Keep this open');
+      await waitForText(page, 'What you entered stays here.');
       await capture('new-doll-offline');
     },
   },

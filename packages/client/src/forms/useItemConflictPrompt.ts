@@ -4,6 +4,7 @@ import {
   listStoredFieldsToKeep,
   rebaseItemPatch,
   type Item,
+  type ItemConflictDescription,
   type ItemEdit,
   type ItemPatch,
 } from '@vitrine/domain';
@@ -24,7 +25,18 @@ const REMOVED_WORDING = {
   message: 'This doll was removed on another device. You can bring it back with your changes.',
   applyLabel: 'Restore and save',
 };
+/** The server refused the edit, or the other device's change has been reverted since. */
+const UNSAVED_WORDING = {
+  title: 'Not saved yet',
+  message: "These changes haven't been saved. You can try again or discard them.",
+  applyLabel: 'Save these values',
+};
 const CHANGED_AGAIN_MESSAGE = 'This doll was just changed again. Check the values and save again.';
+
+function getWording({ isRemovedElsewhere, rows }: ItemConflictDescription) {
+  if (isRemovedElsewhere) return REMOVED_WORDING;
+  return rows.length > 0 ? CHANGED_WORDING : UNSAVED_WORDING;
+}
 
 interface ItemConflictHandlers {
   onSaved: () => void | Promise<void>;
@@ -58,10 +70,11 @@ export function useItemConflictPrompt(
   const isApplying =
     mutation.isPending || (mutation.isSuccess && mutation.variables.patch === edit.patch);
   const item = isApplying ? mutation.variables.item : storedItem;
-  const { isRemovedElsewhere, ...changes } = describeItemConflict(item, edit.patch, formatters);
+  const description = describeItemConflict(item, edit.patch, formatters);
   return {
-    ...(isRemovedElsewhere ? REMOVED_WORDING : CHANGED_WORDING),
-    ...changes,
+    ...getWording(description),
+    rows: description.rows,
+    otherChanges: description.otherChanges,
     sideLabels: { theirs: 'Other device', mine: 'This device' },
     getSide,
     chooseSide,

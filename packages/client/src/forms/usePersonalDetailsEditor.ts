@@ -1,16 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import {
+  applyItemPatch,
   createItemEdit,
   createPersonalFormSchema,
   createPersonalFormValues,
+  evaluateItemPatch,
   getCurrencySymbol,
   pickEditedFields,
   type Item,
   type ItemEdit,
+  type ItemPatch,
   type PersonalFields,
 } from '@vitrine/domain';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useFormatters } from '../hooks/accountHooks';
 import { useSession } from '../hooks/ClientProvider';
@@ -28,6 +31,17 @@ export interface PersonalDetailsEditorOptions {
 
 export type PersonalDetailsEditor = ReturnType<typeof usePersonalDetailsEditor>;
 
+interface SaveAttempt {
+  baseItem: Item;
+  patch: ItemPatch;
+}
+
+/** A save that timed out may have been applied. The next patch then starts from its values. */
+function getNextBaseItem({ baseItem, patch }: SaveAttempt, currentItem: Item): Item {
+  const isApplied = evaluateItemPatch(currentItem, patch).kind === 'alreadyApplied';
+  return isApplied ? applyItemPatch(baseItem, patch) : baseItem;
+}
+
 export function usePersonalDetailsEditor(options: PersonalDetailsEditorOptions) {
   const session = useSession();
   const { decimalSeparator } = session.locale;
@@ -36,6 +50,7 @@ export function usePersonalDetailsEditor(options: PersonalDetailsEditorOptions) 
   const { isExiting, exitForm } = useFormExit();
   // The patch is based on the item as opened, so that a change synced meanwhile is a conflict.
   const [openedItem] = useState(options.item);
+  const lastAttempt = useRef<SaveAttempt>({ baseItem: openedItem, patch: {} });
   const [conflictingEdit, setConflictingEdit] = useState<ItemEdit | null>(null);
 
   const defaultValues = createPersonalFormValues(openedItem, decimalSeparator);
@@ -44,8 +59,10 @@ export function usePersonalDetailsEditor(options: PersonalDetailsEditorOptions) 
 
   const mutation = useMutation({
     mutationFn: async (fields: PersonalFields) => {
-      const editedFields = pickEditedFields(fields, defaultValues, form.getValues());
-      const edit = createItemEdit(openedItem, editedFields);
+      const baseItem = getNextBaseItem(lastAttempt.current, options.item);
+      const baseValues = createPersonalFormValues(baseItem, decimalSeparator);
+      const edit = createItemEdit(baseItem, pickEditedFields(fields, baseValues, form.getValues()));
+      lastAttempt.current = { baseItem, patch: edit.patch };
       const { conflicts, failure } = await session.editItems([edit]);
       if (failure) throw new RequestError(failure);
       if (conflicts.length > 0) setConflictingEdit(edit);

@@ -1,4 +1,4 @@
-import { useConnection, type ConflictPrompt } from '@vitrine/client';
+import { useUnavailableSaveWording, type ConflictPrompt } from '@vitrine/client';
 import { DISCARD_WORDING } from '@vitrine/domain';
 import { cloudOfflineOutline } from 'ionicons/icons';
 import { useState, type ReactNode } from 'react';
@@ -32,7 +32,7 @@ interface EditorDialogProps {
 /** The frame of a form: saving, its failure, the conflict prompt and the unsaved-changes guard. */
 export function EditorDialog(props: EditorDialogProps) {
   const { editor, title, saveLabel, size, onClose, children } = props;
-  const { isOffline } = useConnection();
+  const unavailableWording = useUnavailableSaveWording();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const requestClose = editor.hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose;
 
@@ -59,11 +59,11 @@ export function EditorDialog(props: EditorDialogProps) {
           </>
         }
       >
-        {(isOffline || editor.errorMessage) && (
+        {(!editor.canSave || editor.errorMessage) && (
           <div className={styles.problem}>
-            {isOffline ? (
-              <Banner tone="danger" icon={cloudOfflineOutline} title="You're offline">
-                Keep this open, and save when you reconnect.
+            {!editor.canSave ? (
+              <Banner tone="danger" icon={cloudOfflineOutline} title={unavailableWording.title}>
+                {unavailableWording.message}
               </Banner>
             ) : (
               <Banner tone="danger">{editor.errorMessage}</Banner>
