@@ -9,7 +9,7 @@ const IGNORED_PATHS = ['<rootDir>/build/', '<rootDir>/dist/'];
 const INTEGRATION_DIRECTORIES = 'rules,functions,client,contract';
 
 /** Packages that ship ES modules or untranspiled source. Each entry is a name prefix. */
-const NODE_ESM_PACKAGES = ['jose/'];
+const NODE_ESM_PACKAGES = ['jose/', 'saxen/'];
 const NATIVE_SOURCE_PACKAGES = [
   'react-native',
   '@react-native',
@@ -22,6 +22,7 @@ const NATIVE_SOURCE_PACKAGES = [
   'firebase/',
   '@firebase',
   'react-error-boundary',
+  'saxen/',
   'uuid/',
 ];
 

@@ -2,7 +2,7 @@ import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '../../limits';
 import { createImportTable, hasTitleColumn, type ImportTable } from '../mapping/importTable';
 import { FILE_MESSAGES, RefusedFileError } from './fileErrors';
 import { readDelimitedText } from './readDelimitedText';
-import { readWorkbook } from './readWorkbook';
+import { readWorkbook } from './workbook/readWorkbook';
 import type { Sheet } from './sheet';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
