@@ -73,9 +73,12 @@ module.exports = {
       '<rootDir>/{src,dev,bench,test/unit}/**/*.test.ts',
       '<rootDir>/*.test.ts',
     ]),
-    createNodeProject('integration', [
-      `<rootDir>/test/{${INTEGRATION_DIRECTORIES}}/**/*.test.{ts,tsx}`,
-    ]),
+    {
+      ...createNodeProject('integration', [
+        `<rootDir>/test/{${INTEGRATION_DIRECTORIES}}/**/*.test.{ts,tsx}`,
+      ]),
+      setupFiles: ['<rootDir>/test/helpers/disableKeepAlive.ts'],
+    },
     createAppProject('ios', getIOSPreset()),
     createAppProject('android', getAndroidPreset()),
   ],

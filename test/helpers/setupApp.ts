@@ -2,10 +2,9 @@
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
-import { disableKeepAlive } from './disableKeepAlive';
+import './disableKeepAlive';
 
 setUpTests();
-disableKeepAlive();
 configure({ asyncUtilTimeout: 30_000 });
 
 jest.mock('react-native-keyboard-controller', () =>
