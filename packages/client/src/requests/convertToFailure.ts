@@ -9,6 +9,10 @@ const UNEXPLAINED_REJECTION: RequestFailure = {
   kind: 'rejected',
   message: 'Something went wrong. Please try again.',
 };
+const EXHAUSTED_QUOTA: RequestFailure = {
+  kind: 'rateLimited',
+  message: 'Vitrine is too busy right now. Please try again later.',
+};
 const FIRESTORE_REJECTION_CODES = ['permission-denied', 'invalid-argument', 'not-found'];
 // The Functions SDK sends no token when its refresh fails, which the server calls unauthenticated.
 const FUNCTIONS_CONNECTION_CODES = ['functions/deadline-exceeded', 'functions/unauthenticated'];
@@ -38,8 +42,9 @@ export function convertToFailure(error: unknown): RequestFailure {
   if (error instanceof RequestError) return error.failure;
   if (error instanceof FunctionsError) return convertFunctionsError(error);
   if (error instanceof ZodError) return UNEXPLAINED_REJECTION;
-  if (error instanceof FirebaseError && FIRESTORE_REJECTION_CODES.includes(error.code)) {
-    return UNEXPLAINED_REJECTION;
+  if (error instanceof FirebaseError) {
+    if (error.code === 'resource-exhausted') return EXHAUSTED_QUOTA;
+    if (FIRESTORE_REJECTION_CODES.includes(error.code)) return UNEXPLAINED_REJECTION;
   }
   return OFFLINE;
 }

@@ -11,6 +11,8 @@ export interface RequestOptions {
   timeoutMs?: number;
   /** Multiplies the timeout, for an operation with several round trips or a large response. */
   timeoutFactor?: number;
+  /** Ends the wait with `offline`. Defaults to the session's lifetime, and must not outlive it. */
+  signal?: AbortSignal;
 }
 
 export type SendRequest = <Value>(

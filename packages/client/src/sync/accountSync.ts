@@ -49,10 +49,11 @@ export async function openAccountSync(options: AccountSyncOptions) {
 
   const sendSyncRequest: SendRequest = async (operation, requestOptions = {}) => {
     const { timeoutMs = requestTimeoutMs, timeoutFactor = 1 } = requestOptions;
+    const parentSignal = requestOptions.signal ?? lifetime.signal;
     if (!hasNetwork) return { kind: 'offline' };
     const verifiedOperation = (signal: AbortSignal) =>
       options.verifyIdentity().then(() => operation(signal));
-    return runWithTimeout(verifiedOperation, timeoutMs * timeoutFactor, lifetime.signal);
+    return runWithTimeout(verifiedOperation, timeoutMs * timeoutFactor, parentSignal);
   };
 
   /** A request outside the sync loop. When it gets no response, the loop checks the connection. */

@@ -66,6 +66,24 @@ test('a first sync finishes when a page takes 40 s to arrive', async () => {
   expect(device.sync.syncStore.getState().status).toBe('online');
 });
 
+test('a restart during a stalled page keeps the pages that have arrived', async () => {
+  const server = createMemoryServer([]);
+  for (let index = 1; index <= ITEM_COUNT; index++) server.writeItem(buildItem(), index * 1000);
+  const device = createSimulatedDevice(server);
+  device.link.pageTransferMs = 1000;
+  await device.startApp();
+  await jest.advanceTimersByTimeAsync(2500);
+  device.link.setMode('stalled');
+  await jest.advanceTimersByTimeAsync(1000);
+
+  device.link.setMode('connected');
+  device.sync.restartSync();
+  await advanceUntilSettled();
+
+  // The item with the last timestamp that arrived is read twice.
+  expect(device.link.readItemCount).toBe(ITEM_COUNT + 1);
+});
+
 test('a partial first sync is not stored as the collection', async () => {
   const device = createSimulatedDevice(createServer());
   device.link.maxReadItemCount = PAGE_SIZE;

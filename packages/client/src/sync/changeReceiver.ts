@@ -7,8 +7,8 @@ import type { ItemPage, RemoteAccount } from './remoteAccount';
 
 /** A write is assumed to be readable at most this long after its server timestamp. */
 export const COMMIT_MARGIN_MS = 5000;
-/** A full page is several hundred kilobytes. The smaller requests beside it detect a stall. */
-const PAGE_REQUEST_OPTIONS = { timeoutFactor: 6 };
+/** A full page is several hundred kilobytes. */
+const PAGE_TIMEOUT_FACTOR = 6;
 
 interface Dependencies {
   remote: RemoteAccount;
@@ -19,14 +19,8 @@ interface Dependencies {
 
 /** Creates the steps that bring the server's changes to this device. Each throws on a failure. */
 export function createChangeReceiver({ remote, sendRequest, cache, settings }: Dependencies) {
-  async function load<Value>(
-    operation: Operation<Value>,
-    signal: AbortSignal,
-    options?: RequestOptions,
-  ): Promise<Value> {
-    const value = unwrapResult(await sendRequest(operation, options));
-    if (signal.aborted) throw new Error('Sync attempt aborted');
-    return value;
+  async function load<Value>(operation: Operation<Value>, options: RequestOptions): Promise<Value> {
+    return unwrapResult(await sendRequest(operation, options));
   }
 
   async function loadChangedItems(serverTime: number, signal: AbortSignal): Promise<void> {
@@ -36,7 +30,7 @@ export function createChangeReceiver({ remote, sendRequest, cache, settings }: D
     let loadPage: ItemPage['loadNextPage'] = () => remote.loadItemPage(cache.getCursor());
     try {
       while (loadPage) {
-        const page: ItemPage = await load(loadPage, signal, PAGE_REQUEST_OPTIONS);
+        const page: ItemPage = await load(loadPage, { signal, timeoutFactor: PAGE_TIMEOUT_FACTOR });
         items.push(...page.items);
         loadPage = page.loadNextPage;
       }
@@ -51,8 +45,8 @@ export function createChangeReceiver({ remote, sendRequest, cache, settings }: D
 
   async function loadSettings(signal: AbortSignal): Promise<void> {
     const [profile, products] = await Promise.all([
-      load(() => remote.loadProfile(settings.defaultProfile), signal),
-      load(() => remote.loadProducts(), signal),
+      load(() => remote.loadProfile(settings.defaultProfile), { signal }),
+      load(() => remote.loadProducts(), { signal }),
     ]);
     settings.setProducts(products);
     settings.setServerProfile(profile);
@@ -61,7 +55,7 @@ export function createChangeReceiver({ remote, sendRequest, cache, settings }: D
   return {
     /** Loads the settings, and in pages the items that changed since the cursor. */
     async loadChanges(signal: AbortSignal): Promise<void> {
-      const serverTime = await load(() => remote.getServerTime(), signal);
+      const serverTime = await load(() => remote.getServerTime(), { signal });
       await Promise.all([loadSettings(signal), loadChangedItems(serverTime, signal)]);
       settings.setLastSyncedAt(Date.now());
     },
