@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ActionBarProvider } from '../context/ActionBarContext';
 import { useTheme } from '../context/ThemeContext';
 
 /** The page background, inside the top and side safe areas. Bottom bars apply their own inset. */
@@ -17,7 +18,7 @@ export function Screen({ children }: PropsWithChildren) {
         backgroundColor: colors.background,
       }}
     >
-      {children}
+      <ActionBarProvider>{children}</ActionBarProvider>
     </View>
   );
 }

@@ -3,11 +3,12 @@ import { useState, type ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useActionBarOverlap } from '../context/ActionBarContext';
 import { useTheme } from '../context/ThemeContext';
 import { useContentPadding } from './ContentColumn';
 
-/** Keeps the focused input, and a line of text below it, above an `ActionBar` on the keyboard. */
-const KEYBOARD_CLEARANCE = sizes.button + 2 * spacing.md + sizes.input;
+/** Keeps an error or a row of suggestions in view below the caret. */
+const CARET_MARGIN = sizes.input + spacing.lg;
 
 interface ScreenScrollViewProps extends Omit<
   ComponentProps<typeof KeyboardAwareScrollView>,
@@ -26,11 +27,13 @@ export function ScreenScrollView({
   const { colors } = useTheme();
   const [isScrolled, setIsScrolled] = useState(false);
   const insets = useSafeAreaInsets();
+  const actionBarOverlap = useActionBarOverlap();
   const paddingHorizontal = useContentPadding();
   const paddingBottom = spacing.xxl + (hasBottomInset ? insets.bottom : 0);
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={actionBarOverlap + CARET_MARGIN}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.xs)}

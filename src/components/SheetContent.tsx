@@ -1,11 +1,13 @@
 import { radii, sizes, spacing, type Theme } from '@vitrine/theme';
 import { noop } from 'es-toolkit';
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View, type LayoutChangeEvent } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../context/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsWindowShort } from '../hooks/useIsWindowShort';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -15,7 +17,7 @@ const INPUT_TOP_MARGIN = sizes.input + spacing.lg;
 export interface SheetContentProps {
   title: string;
   subtitle?: string;
-  /** Stays visible below the scrolling children. */
+  /** Stays below the scrolling children, unless the keyboard leaves no room for both. */
   footer?: ReactNode;
   isDismissible?: boolean;
   onClose: () => void;
@@ -34,19 +36,22 @@ export function SheetContent({
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const paddingBottom = Math.max(isKeyboardVisible ? 0 : insets.bottom, spacing.lg);
+  const isFooterHidden = useIsWindowShort() && isKeyboardVisible;
   const scrollViewRef = useRef<ScrollView>(null);
   const bodyRef = useRef<View>(null);
+  // Neither platform announces `role="dialog"`.
+  useAnnouncement(title);
 
   /** The keyboard shrinks the scroll view, which can leave the focused input outside it. */
-  function revealFocusedInput() {
+  function revealFocusedInput({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (!isKeyboardVisible || bodyRef.current === null) return;
+    const visibleHeight = layout.height;
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       bodyRef.current,
-      (_left, top) =>
-        scrollViewRef.current?.scrollTo({
-          y: Math.max(0, top - INPUT_TOP_MARGIN),
-          animated: false,
-        }),
+      (_left, top, _width, height) => {
+        const margin = Math.min(INPUT_TOP_MARGIN, (visibleHeight - height) / 2);
+        scrollViewRef.current?.scrollTo({ y: Math.max(0, top - margin), animated: false });
+      },
       noop, // The input is in another sheet.
     );
   }
@@ -84,7 +89,7 @@ export function SheetContent({
           {children}
         </View>
       </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer && !isFooterHidden ? <View style={styles.footer}>{footer}</View> : null}
     </View>
   );
 }

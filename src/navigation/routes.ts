@@ -20,7 +20,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Coverflow: { status: ItemStatus };
-  AddDoll: { status: ItemStatus };
+  AddDoll: { status: ItemStatus; searchText?: string };
   DollDetail: { dollId: string };
   PersonalDetailsEdit: { dollId: string };
   /** Edits the doll `dollId`, or creates one and adds it to the list `status`. */

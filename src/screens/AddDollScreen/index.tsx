@@ -1,6 +1,6 @@
 import { useAddDoll, useCatalogSearch, useConnection } from '@vitrine/client';
-import { sizes, spacing } from '@vitrine/theme';
-import { useState } from 'react';
+import { spacing } from '@vitrine/theme';
+import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ActionBar } from '../../components/ActionBar';
@@ -11,16 +11,29 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
+import { useActionBarOverlap } from '../../context/ActionBarContext';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { RootScreenProps } from '../../navigation/routes';
 import { CatalogResults } from './CatalogResults';
 
-/** The bar rides on the keyboard, so the results end this far above it. */
-const ACTION_BAR_HEIGHT = sizes.button + 2 * spacing.md;
+/** Ends above the keyboard and the `ActionBar` that follows it. */
+function ResultsArea({ children }: PropsWithChildren) {
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={useActionBarOverlap()}
+      style={styles.results}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
 
 export function AddDollScreen({ navigation, route }: RootScreenProps<'AddDoll'>) {
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useState(route.params.searchText ?? '');
   const search = useCatalogSearch(searchText);
   const { addDoll, pendingAddition, duplicateOffer } = useAddDoll();
+  const hasLargeText = useHasLargeText();
   const { canEditCatalog } = useConnection();
 
   function openNewDollForm() {
@@ -40,11 +53,7 @@ export function AddDollScreen({ navigation, route }: RootScreenProps<'AddDoll'>)
           onChangeText={setSearchText}
         />
       </ContentColumn>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={ACTION_BAR_HEIGHT}
-        style={styles.results}
-      >
+      <ResultsArea>
         <CatalogResults
           search={search}
           hasSearchText={searchText.trim() !== ''}
@@ -52,17 +61,19 @@ export function AddDollScreen({ navigation, route }: RootScreenProps<'AddDoll'>)
           pendingAddition={pendingAddition}
           onAdd={addDoll}
         />
-      </KeyboardAvoidingView>
+      </ResultsArea>
       <ActionBar>
-        <Text variant="footnote" color="textSecondary" style={styles.prompt}>
-          Can’t find your doll?
-        </Text>
+        {!hasLargeText && (
+          <Text variant="footnote" color="textSecondary" style={styles.prompt}>
+            Can’t find your doll?
+          </Text>
+        )}
         <Button
           label="Create new doll"
           icon="add-circle-outline"
           variant="secondary"
           disabled={!canEditCatalog}
-          style={styles.createButton}
+          style={!hasLargeText && styles.createButton}
           onPress={openNewDollForm}
         />
       </ActionBar>
