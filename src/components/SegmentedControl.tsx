@@ -45,7 +45,8 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+            {/* Android creates an unflattened view from only the changed props, without its radius. */}
+            <View collapsable={false} style={[styles.thumb, isSelected && styles.selectedThumb]}>
               {icon && <Icon name={icon} size={isIconOnly ? 18 : 15} color={color} />}
               {!isIconOnly && (
                 <Text variant="label" color={color} align="center" style={styles.label}>

@@ -14,15 +14,20 @@ export const Shelf = memo(function Shelf({ style }: { style?: StyleProp<ViewStyl
   return (
     <View style={style}>
       <View style={styles.topFace} />
-      <LinearGradient
-        colors={[shelfEdge, highlight, shelfEdge, highlight, shelfEdge]}
-        start={{ x: 0, y: 0.5 }}
-        end={{ x: 1, y: 0.5 }}
-        style={styles.edge}
-      />
+      {/* On iOS, a gradient view clips its own shadow. */}
+      <View style={styles.edgeShadow}>
+        <LinearGradient
+          colors={[shelfEdge, highlight, shelfEdge, highlight, shelfEdge]}
+          start={{ x: 0, y: 0.5 }}
+          end={{ x: 1, y: 0.5 }}
+          style={styles.edge}
+        />
+      </View>
     </View>
   );
 });
+
+const EDGE_CORNERS = { borderBottomLeftRadius: radii.xs, borderBottomRightRadius: radii.xs };
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
@@ -32,10 +37,6 @@ const createStyles = ({ colors }: Theme) =>
       borderTopRightRadius: sizes.shelfTop,
       backgroundColor: colors.shelfTop,
     },
-    edge: {
-      height: sizes.shelfEdge,
-      borderBottomLeftRadius: radii.xs,
-      borderBottomRightRadius: radii.xs,
-      boxShadow: getBoxShadow('medium'),
-    },
+    edge: { ...EDGE_CORNERS, height: sizes.shelfEdge },
+    edgeShadow: { ...EDGE_CORNERS, boxShadow: getBoxShadow('medium') },
   });

@@ -20,7 +20,13 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   return (
     <NativeText
       maxFontSizeMultiplier={isLarge ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE}
-      style={[variantStyles[variant], colorStyles[color], align && alignmentStyles[align], style]}
+      style={[
+        variantStyles[variant],
+        colorStyles[color],
+        align && alignmentStyles[align],
+        props.adjustsFontSizeToFit && styles.fitted,
+        style,
+      ]}
       {...props}
     />
   );
@@ -35,6 +41,11 @@ const alignmentStyles = StyleSheet.create({
   left: { textAlign: 'left' },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
+});
+
+const styles = StyleSheet.create({
+  // iOS scales only the font, so a fixed line that exceeds its rounded frame ends at 4 points.
+  fitted: { lineHeight: undefined },
 });
 
 const createColorStyles = ({ colors }: Theme) =>

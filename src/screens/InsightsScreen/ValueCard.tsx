@@ -7,6 +7,7 @@ import { Badge } from '../../components/Badge';
 import { useContentPadding, useScreenWidth } from '../../components/ContentColumn';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AlignedText } from './AlignedText';
 import { FilterLink } from './FilterLink';
 import { HorizontalBar } from './HorizontalBar';
@@ -27,7 +28,9 @@ export function ValueCard({ statistics, onSelectFilter }: ValueCardProps) {
   const gain = formatGain(totals, formatMoney);
   const totalValue = formatMoney(totals.totalValueCents);
   const innerWidth = useScreenWidth() - 2 * useContentPadding() - 2 * spacing.xl;
-  const hasRoomForFan = totalValue.length * FIGURE_CHARACTER_WIDTH + PHOTO_FAN_WIDTH <= innerWidth;
+  const hasLargeText = useHasLargeText();
+  const hasRoomForFan =
+    !hasLargeText && totalValue.length * FIGURE_CHARACTER_WIDTH + PHOTO_FAN_WIDTH <= innerWidth;
   const isLoss = totals.gainCents < 0;
   const maxCents = Math.max(totals.totalValueCents, totals.totalCostCents);
   const comparisonRows = [
@@ -36,13 +39,15 @@ export function ValueCard({ statistics, onSelectFilter }: ValueCardProps) {
   ];
 
   return (
-    <LinearGradient
-      // `text` is on the opposite side of `primary` from `onPrimary`, so contrast only grows.
-      colors={[colors.primary, mixColors(colors.primary, colors.text, 0.42)]}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={styles.card}
-    >
+    <View style={styles.card}>
+      {/* A child instead of the card itself: on iOS, a gradient view clips its own shadow. */}
+      <LinearGradient
+        // `text` is on the opposite side of `primary` from `onPrimary`, so contrast only grows.
+        colors={[colors.primary, mixColors(colors.primary, colors.text, 0.42)]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={styles.gradient}
+      />
       <View style={styles.header}>
         <View style={styles.figures}>
           <Text role="heading" variant="overline" color="onPrimary">
@@ -97,7 +102,7 @@ export function ValueCard({ statistics, onSelectFilter }: ValueCardProps) {
           <FilterLink link={unvaluedDolls} color="onPrimary" onPress={onSelectFilter} />
         </View>
       )}
-    </LinearGradient>
+    </View>
   );
 }
 
@@ -108,6 +113,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     boxShadow: getBoxShadow('medium'),
   },
+  gradient: { ...StyleSheet.absoluteFill, borderRadius: radii.card },
   header: { flexDirection: 'row', gap: spacing.sm },
   figures: { flex: 1, gap: spacing.xs },
   comparison: { gap: spacing.sm },
