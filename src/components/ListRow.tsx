@@ -2,6 +2,8 @@ import { getTintColor, radii, sizes, spacing, type Theme } from '@vitrine/theme'
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../context/ThemeContext';
+import { useHasLargeText } from '../hooks/useHasLargeText';
+import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,6 +15,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
+  /** Replaces `trailing` with a badge, for a row that needs a pack. */
+  isLocked?: boolean;
   onPress?: () => void;
   /** Makes a pressable row a radio button. */
   isChecked?: boolean;
@@ -26,12 +30,16 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  isLocked = false,
   onPress,
   isChecked,
   isDestructive = false,
   disabled,
 }: ListRowProps) {
   const styles = useStyles(createStyles);
+  const chevron = onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />;
+  const hasLargeText = useHasLargeText();
+  const lockBadge = <Badge label="Unlock" tone="accent" icon="lock-closed" />;
   const content = (
     <>
       {leading}
@@ -49,10 +57,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isLocked && hasLargeText && lockBadge}
       </View>
-      <View>
-        {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />)}
-      </View>
+      <View>{isLocked ? !hasLargeText && lockBadge : (trailing ?? chevron)}</View>
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -61,7 +68,7 @@ export function ListRow({
       role={isChecked === undefined ? 'button' : 'radio'}
       aria-label={title}
       aria-checked={isChecked}
-      accessibilityHint={subtitle}
+      accessibilityHint={isLocked ? `Locked. ${subtitle ?? ''}` : subtitle}
       disabled={disabled}
       onPress={() => onPress()}
       style={styles.row}

@@ -4,7 +4,6 @@ import { ListRow } from '../../components/ListRow';
 import { useServices } from '../../context/ServicesContext';
 import { usePackGate } from '../../hooks/usePackGate';
 import { RowSpinner } from './RowSpinner';
-import { UnlockBadge } from './UnlockBadge';
 
 const FAILURE_MESSAGE = "The export couldn't be saved. Check that this device has free space.";
 
@@ -22,13 +21,13 @@ export function ExportRow() {
     onError: () => showNotice({ tone: 'error', message: FAILURE_MESSAGE }),
   });
 
-  const spinner = isPending ? <RowSpinner /> : undefined;
   return (
     <ListRow
       icon="download-outline"
       title="Export"
       subtitle="Save everything as a CSV"
-      trailing={hasPack ? spinner : <UnlockBadge />}
+      isLocked={!hasPack}
+      trailing={isPending ? <RowSpinner /> : undefined}
       disabled={isPending || !isReady}
       onPress={() => runWithPack('export', shareExport)}
     />

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { usePackGate } from '../../hooks/usePackGate';
 import { InsuranceReportSheet } from './InsuranceReportSheet';
-import { UnlockBadge } from './UnlockBadge';
 
 export function InsuranceReportRow() {
   const hasPack = useHasPack('export');
@@ -15,7 +14,7 @@ export function InsuranceReportRow() {
         icon="shield-checkmark-outline"
         title="Insurance report"
         subtitle="A PDF with photos and values"
-        trailing={hasPack ? undefined : <UnlockBadge />}
+        isLocked={!hasPack}
         onPress={() => runWithPack('export', () => setIsSheetOpen(true))}
       />
       {isSheetOpen && <InsuranceReportSheet onClose={() => setIsSheetOpen(false)} />}

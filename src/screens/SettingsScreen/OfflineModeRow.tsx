@@ -7,7 +7,6 @@ import { ListRow } from '../../components/ListRow';
 import { Switch } from '../../components/Switch';
 import { usePackGate } from '../../hooks/usePackGate';
 import { OfflinePhotoProgress } from './OfflinePhotoProgress';
-import { UnlockBadge } from './UnlockBadge';
 
 const ROW = {
   icon: 'cloud-offline-outline',
@@ -32,7 +31,7 @@ export function OfflineModeRow() {
 
   if (!hasPack) {
     const turnOn = () => runWithPack('offline', () => setToggle(true));
-    return <ListRow {...ROW} trailing={<UnlockBadge />} onPress={turnOn} />;
+    return <ListRow {...ROW} isLocked onPress={turnOn} />;
   }
 
   function changeToggle(isOn: boolean) {
