@@ -10,9 +10,11 @@ import { ID_TOKEN_PARAMETER } from '../testLogins';
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import './browser/coveredScreens.css';
 import { createFileStores } from './browser/fileStores';
+import { FONT_SCALE_PARAMETER } from './browser/fontScaleParameter';
 import { photoEncoder } from './browser/photoEncoder';
 import { documentPicker, photoPicker } from './browser/pickers';
 import { sharing } from './browser/sharing';
+import { simulateFontScale } from './browser/simulateFontScale';
 import { createDevBackend } from './createDevBackend';
 import { registerDevApp } from './registerDevApp';
 
@@ -31,10 +33,15 @@ window.vitrinePreview = {
     client.authStore.setState({ kind: 'failed', error: new Error('Simulated crash') }, true),
 };
 
-const idToken = new URLSearchParams(location.search).get(ID_TOKEN_PARAMETER);
+const url = new URL(location.href);
+const fontScale = url.searchParams.get(FONT_SCALE_PARAMETER);
+if (fontScale !== null) simulateFontScale(Number(fontScale));
+
+const idToken = url.searchParams.get(ID_TOKEN_PARAMETER);
 if (idToken !== null) {
   // Without the parameter, a reload after sign-out stays signed out.
-  const removeParameter = () => history.replaceState(null, '', location.pathname);
+  url.searchParams.delete(ID_TOKEN_PARAMETER);
+  const removeParameter = () => history.replaceState(null, '', url);
   void client.signInWithGoogleIdToken(idToken).then(removeParameter);
 }
 

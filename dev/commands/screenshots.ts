@@ -32,11 +32,15 @@ async function selectScenarios(prefixes: string[]) {
 
 runCommand(async (scope) => {
   const { values: flags, positionals: prefixes } = parseArgs({
-    options: { reuse: { type: 'boolean' } },
+    options: { reuse: { type: 'boolean' }, 'large-text': { type: 'boolean' } },
     allowPositionals: true,
   });
   const address = selectStackAddress(flags.reuse ? DEV_BASE_PORT : SCREENSHOTS_BASE_PORT);
-  const selection = await selectScenarios(prefixes);
+  const hasLargeText = flags['large-text'] ?? false;
+  // The website follows the browser's text size, which the preview's simulation does not set.
+  const selection = (await selectScenarios(prefixes)).filter(
+    ({ scenario }) => !hasLargeText || scenario.frontend !== 'website',
+  );
   if (selection.length === 0)
     throw new CommandError(`No scenario matches "${prefixes.join(' ')}".`);
 
@@ -53,7 +57,7 @@ runCommand(async (scope) => {
 
   const failedPaths = [];
   for (const { scenarioPath, scenario } of selection) {
-    const problems = await runScenario(browser, scenarioPath, scenario);
+    const problems = await runScenario(browser, scenarioPath, scenario, { hasLargeText });
     if (problems.length === 0) continue;
     failedPaths.push(scenarioPath);
     console.error(`FAILED ${scenarioPath}\n${problems.join('\n')}\n`);

@@ -2,6 +2,7 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { Browser } from '@playwright/test';
 import { FREE_THEME_ID, getCatalogDoll } from '@vitrine/domain';
+import { FONT_SCALE_PARAMETER } from '../app/browser/fontScaleParameter';
 import { createNetworkFaults } from '../browser/networkFaults';
 import { createPage, openFrontend, setViewport } from '../browser/pages';
 import { SAMPLE_ITEMS } from '../samples/sampleItems';
@@ -12,7 +13,7 @@ import { BUILD_DIRECTORY, ROOT_DIRECTORY } from '../stack/paths';
 import { captureSettledPage } from './captureSettledPage';
 import type { Scenario, ScenarioContext } from './scenario';
 
-const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
+const LARGE_TEXT_PATH = `/?${FONT_SCALE_PARAMETER}=2`;
 const DEFAULT_VIEWPORTS = { preview: 'phone', website: 'desktop' } as const;
 /** What Chromium and the Firestore SDK log about a failed request. */
 const NETWORK_ERRORS = [/Failed to load resource/, /@firebase\/firestore/];
@@ -36,13 +37,19 @@ export async function runScenario(
   browser: Browser,
   scenarioPath: string,
   scenario: Scenario,
+  { hasLargeText }: { hasLargeText: boolean },
 ): Promise<string[]> {
   const { frontend = 'preview', viewport = DEFAULT_VIEWPORTS[frontend] } = scenario;
   const account = await createScenarioAccount(scenario);
   const page = await createPage(browser, viewport);
   const network = createNetworkFaults(page);
+  const firstPath = hasLargeText ? LARGE_TEXT_PATH : scenario.path;
+  const outputDirectory = path.join(
+    BUILD_DIRECTORY,
+    `screenshots${hasLargeText ? '-large-text' : ''}`,
+  );
   const getOutputPath = (stepName?: string) =>
-    path.join(OUTPUT_DIRECTORY, `${scenarioPath}${stepName ? `-${stepName}` : ''}.png`);
+    path.join(outputDirectory, `${scenarioPath}${stepName ? `-${stepName}` : ''}.png`);
 
   const problems: string[] = [];
   function recordError(message: string) {
@@ -73,7 +80,7 @@ export async function runScenario(
   await rm(getOutputPath('FAILED'), { force: true });
   try {
     await scenario.prepare?.(context);
-    await openFrontend(page, frontend, scenario.isGuest ? null : account, scenario.path);
+    await openFrontend(page, frontend, scenario.isGuest ? null : account, firstPath);
     await scenario.run(context);
     if (captureCount === 0) await context.capture();
   } catch (error) {
