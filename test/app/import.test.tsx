@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createWorkbook } from '../../dev/import/createWorkbook';
 import { createTestId } from '../helpers/builders';
 import { buildImportFile } from '../helpers/importFiles';
+import { loseNextResponse } from '../helpers/loseNextResponse';
 import { pressButton, renderApp } from '../helpers/renderApp';
 
 /** Opens Import from the empty collection and chooses a file with `content`. */
@@ -38,6 +39,18 @@ test('after Undo the same file can be imported again', async () => {
   await pressButton(user, 'Preview 1 row');
 
   expect(await screen.findByText('Matched in the catalog')).toBeOnTheScreen();
+});
+
+test('an Undo that failed can be finished', async () => {
+  const { user } = await importOneDoll();
+  loseNextResponse('undoImport');
+  await pressButton(user, 'Undo import');
+  await pressButton(user, 'Remove the dolls');
+  await screen.findByText('Undo isn’t finished');
+
+  await pressButton(user, 'Finish undo');
+
+  expect(await screen.findByText('Import undone')).toBeOnTheScreen();
 });
 
 test('the review waits for the brand and the date order', async () => {

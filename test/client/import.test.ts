@@ -114,6 +114,16 @@ test('of two equal catalog dolls, a row matches the one in the account', async (
   expect(run.plan.dolls).toMatchObject([{ match: { kind: 'inAccount' } }]);
 });
 
+test('the run reports an Undo in progress', async () => {
+  const { session } = await openAccount();
+  const run = await importCsv(session, buildDollsCsv(createTestId(), 1));
+
+  const undo = run.undoImport();
+
+  expect(run.store.getState().status).toBe('undoing');
+  await undo;
+});
+
 test('Undo keeps a doll that was edited after the import', async () => {
   const { session } = await openAccount();
   const run = await importCsv(session, buildDollsCsv(createTestId(), 3));

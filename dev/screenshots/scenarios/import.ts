@@ -117,7 +117,16 @@ async function captureFailures({ page, capture, network }: ScenarioContext): Pro
   await page.getByText('Your dolls are in').last().waitFor();
   await pressButton(page, 'Undo import');
   await capture('undo-question');
+  await network.dropRequests('functions', 'undoImport');
   await pressButton(page, 'Remove the dolls');
+  await page.getByText('Undo isn’t finished').last().waitFor();
+  await capture('undo-failed');
+  await network.restore();
+
+  await network.stallRequests('functions', 'undoImport');
+  await pressButton(page, 'Finish undo');
+  await capture('undoing');
+  await network.restore();
   await page.getByText('Import undone').last().waitFor();
   await capture('undone');
 }

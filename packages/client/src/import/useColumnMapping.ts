@@ -27,7 +27,11 @@ interface MappingState {
 function describeBrandField({ brandSource, rowWithoutBrandCount }: MappingGaps) {
   switch (brandSource) {
     case 'none':
-      return { label: 'Brand for all dolls', hint: 'No column goes into Brand.', isRequired: true };
+      return {
+        label: 'Brand for all dolls',
+        hint: 'Type one, or choose Brand for one of your columns below.',
+        isRequired: true,
+      };
     case 'manufacturer':
       return {
         label: 'Brand for all dolls',

@@ -119,25 +119,37 @@ function listRowNotices(plan: ImportPlan, inAccountCount: number): string[] {
   ].filter((notice) => notice !== false);
 }
 
+/** The first two figures add up to the number of dolls that the import adds. */
+function listStats(
+  counts: Record<'matchedCount' | 'newCount' | 'inAccountCount' | 'rejectedCount', number>,
+): ImportReview['stats'] {
+  const { matchedCount, newCount, inAccountCount, rejectedCount } = counts;
+  const stats: ImportReview['stats'] = [
+    { label: 'In the catalog', value: formatNumber(matchedCount), tone: 'success' },
+    { label: 'New to catalog', value: formatNumber(newCount), tone: 'neutral' },
+  ];
+  if (inAccountCount > 0) {
+    stats.push({ label: 'Already yours', value: formatNumber(inAccountCount), tone: 'neutral' });
+  }
+  const tone = rejectedCount > 0 ? 'danger' : 'neutral';
+  return [...stats, { label: 'Need a fix', value: formatNumber(rejectedCount), tone }];
+}
+
 /** Returns everything that the Review step says about `plan`. */
 export function describeImportPlan(plan: ImportPlan): ImportReview {
   const dollsToImport = listDollsToImport(plan);
   const newDolls = dollsToImport.filter(({ match }) => match.kind === 'new');
-  const matchedCount = plan.dolls.length - newDolls.length;
-  const rejectedCount = plan.rejectedRows.length;
+  const inAccountCount = plan.dolls.length - dollsToImport.length;
   return {
-    stats: [
-      { label: 'In the catalog', value: formatNumber(matchedCount), tone: 'success' },
-      { label: 'New to catalog', value: formatNumber(newDolls.length), tone: 'neutral' },
-      {
-        label: 'Need a fix',
-        value: formatNumber(rejectedCount),
-        tone: rejectedCount > 0 ? 'danger' : 'neutral',
-      },
-    ],
+    stats: listStats({
+      matchedCount: dollsToImport.length - newDolls.length,
+      newCount: newDolls.length,
+      inAccountCount,
+      rejectedCount: plan.rejectedRows.length,
+    }),
     totalsText: formatImportTotals(dollsToImport.map(({ draft }) => draft.doll)),
     sharingNotice: describeSharing(newDolls.map(({ draft }) => draft.doll)),
     keptValueNotices: listKeptValueNotices(plan),
-    rowNotices: listRowNotices(plan, plan.dolls.length - dollsToImport.length),
+    rowNotices: listRowNotices(plan, inAccountCount),
   };
 }

@@ -70,3 +70,17 @@ test('the totals leave out dolls that are already in the account', async () => {
 
   expect(describeImportPlan(plan).totalsText).toBe('1 doll · 2 pieces');
 });
+
+test('a doll that is already in the account is counted apart from the dolls to import', async () => {
+  const plan = await planCsv('Name,Brand\nOwned,B\nMatched,B\nNew,B', {
+    Owned: { kind: 'inAccount', catalogDoll: buildDoll() },
+    Matched: CATALOG_MATCH,
+  });
+
+  expect(describeImportPlan(plan).stats).toMatchObject([
+    { label: 'In the catalog', value: '1' },
+    { label: 'New to catalog', value: '1' },
+    { label: 'Already yours', value: '1' },
+    { label: 'Need a fix', value: '0' },
+  ]);
+});
