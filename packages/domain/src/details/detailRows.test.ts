@@ -1,6 +1,6 @@
 import { buildItem } from '../../../../test/helpers/builders';
 import { testFormatters } from '../../../../test/helpers/formatters';
-import { listDetailRows, listValueFigures } from './detailRows';
+import { formatVariant, listDetailRows, listValueFigures } from './detailRows';
 
 function listFigureTexts(overrides) {
   return listValueFigures(buildItem(overrides), testFormatters).map((figure) => figure.text);
@@ -33,3 +33,9 @@ test.each([
     expect(listFigureTexts({ purchasePriceCents, currentValueCents })).toEqual(expected);
   },
 );
+
+test('a variant starts with its stock number', () => {
+  const { catalogDoll } = buildItem({ line: 'Curtain Call', stockNumber: 'AV-5267' });
+
+  expect(formatVariant(catalogDoll)).toBe('No. AV-5267 · Curtain Call');
+});

@@ -72,7 +72,9 @@ export function listValueFigures(item: Item, { formatMoney }: ValueFormatters): 
 
 /** Returns the text that tells variants of one doll apart: line, edition and stock number. */
 export function formatVariant({ line, edition, stockNumber }: CatalogFields): string {
-  return [line, edition, stockNumber].filter((value) => value !== null).join(' · ');
+  // The stock number is first, where the text neither wraps at its hyphen nor is truncated.
+  const stockLabel = stockNumber && `No. ${stockNumber}`;
+  return [stockLabel, line, edition].filter((value) => value !== null).join(' · ');
 }
 
 export function formatEditCount(version: number): string {
