@@ -132,6 +132,15 @@ describe('Personal Details Edit', () => {
     });
   });
 
+  test('the purchase date can be cleared', async () => {
+    const { user, account, item } = await renderPersonalDetails({ purchaseDate: '2024-03-01' });
+    await pressButton(user, 'Clear Purchase date');
+
+    await saveAndReturn(user);
+
+    expect(await readItem(account, item.dollId)).toMatchObject({ purchaseDate: null });
+  });
+
   test('an invalid amount shows an error and keeps the typed text', async () => {
     const { user } = await renderPersonalDetails();
     await fillInput('Purchase price', '12.345');

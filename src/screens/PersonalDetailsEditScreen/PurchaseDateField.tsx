@@ -1,11 +1,9 @@
 import { useFormatters } from '@vitrine/client';
 import { FIELDS_BY_NAME } from '@vitrine/domain';
-import { spacing } from '@vitrine/theme';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { PickerField } from '../../components/PickerField';
-import { TextLink } from '../../components/TextLink';
 import { useServices } from '../../context/ServicesContext';
 import type { PersonalFieldProps } from './personalFieldProps';
 
@@ -35,19 +33,11 @@ export function PurchaseDateField({ control, isEditable }: PersonalFieldProps) {
         error={fieldState.error?.message}
         disabled={!isEditable}
         onPress={openPicker}
+        onClear={() => field.onChange('')}
       />
-      {date !== null && (
-        <View style={styles.clearLink}>
-          <TextLink label="Clear date" disabled={!isEditable} onPress={() => field.onChange('')} />
-        </View>
-      )}
       {isPickerOpen && (
         <DatePicker value={date} onSelect={selectDate} onDismiss={() => setIsPickerOpen(false)} />
       )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  clearLink: { alignItems: 'flex-start', marginTop: spacing.md },
-});
