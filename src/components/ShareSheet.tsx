@@ -1,4 +1,4 @@
-import { formatShareText, getCoverImageKey, type Item } from '@vitrine/domain';
+import { formatShareText, type Item } from '@vitrine/domain';
 import { spacing } from '@vitrine/theme';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -27,7 +27,8 @@ export function ShareSheet({ isOpen, ...props }: ShareSheetProps) {
 function OpenShareSheet({ item, onClose }: Omit<ShareSheetProps, 'isOpen'>) {
   const { sharing } = useServices();
   const cardRef = useRef<View>(null);
-  const imageKey = getCoverImageKey(item);
+  // Never the user's own cover photo, which is private and can show a receipt.
+  const { imageKey } = item.catalogDoll;
   const [isPhotoLoading, setIsPhotoLoading] = useState(imageKey !== null);
   const hasPhotoTimedOut = useHasLasted(isPhotoLoading, PHOTO_TIMEOUT_MS);
   const [status, setStatus] = useState<'idle' | 'sharing' | 'failed'>('idle');
@@ -67,7 +68,7 @@ function OpenShareSheet({ item, onClose }: Omit<ShareSheetProps, 'isOpen'>) {
       <View style={styles.note}>
         <Icon name="lock-closed-outline" size={15} color="textSecondary" />
         <Text variant="footnote" color="textSecondary" style={styles.noteText}>
-          Prices and personal details are never shared.
+          Prices, personal details and your own photos are never shared.
         </Text>
       </View>
     </Sheet>

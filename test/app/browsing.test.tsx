@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 import { readDocument, seedItems, writeDocuments } from '../helpers/accounts';
-import { buildItem } from '../helpers/builders';
+import { buildItem, createTestId } from '../helpers/builders';
 import { openTab, pressButton, renderApp } from '../helpers/renderApp';
 import { waitUntil } from '../helpers/waitUntil';
 
@@ -55,6 +56,15 @@ describe('Collection', () => {
     await user.press(screen.getByText('Clear search'));
 
     await waitForTileCount(3);
+  });
+
+  test('a search without matches continues in the catalog', async () => {
+    const { user } = await renderApp({ items: buildItems() });
+    await search('unicorn');
+
+    await pressButton(user, 'Search the catalog');
+
+    expect(await screen.findByPlaceholderText(/^Title, brand/)).toHaveDisplayValue('unicorn');
   });
 
   test('the view is saved in the profile', async () => {
@@ -320,6 +330,16 @@ describe('share', () => {
 
     expect(sheet.getByText('(Pipwillow)')).toBeOnTheScreen();
     expect(sheet.queryByText(/42|Attic|A gift/)).not.toBeOnTheScreen();
+  });
+
+  test("the card shows the catalog's photo instead of a personal cover", async () => {
+    const [imageKey, coverPhotoKey] = [createTestId(), createTestId()];
+
+    const { sheet } = await openShareSheet(
+      buildItem({ imageKey, photoKeys: [coverPhotoKey], coverPhotoKey }),
+    );
+
+    expect(sheet.UNSAFE_getByType(Image).props.source).toContain(imageKey);
   });
 
   test('a failure is shown in the open sheet', async () => {

@@ -38,6 +38,15 @@ test('a search without a match can be cleared', async ({ page }) => {
   await expect(page.getByRole('searchbox')).toBeEmpty();
 });
 
+test('a search without a match continues in the catalog', async ({ page }) => {
+  await openSite(page, { items: buildItems() });
+  await page.getByRole('searchbox').fill('zeppelin');
+
+  await page.getByRole('link', { name: 'Search the catalog' }).click();
+
+  await expect(page.getByRole('searchbox', { name: 'Search the catalog' })).toHaveValue('zeppelin');
+});
+
 test('a price range keeps only the dolls inside it', async ({ page }) => {
   await openSite(page, { items: buildItems() });
 

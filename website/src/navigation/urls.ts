@@ -38,8 +38,10 @@ export function createListUrl(status: ItemStatus, state: Partial<ListState> = {}
   return parameters.size === 0 ? path : `${path}?${parameters}`;
 }
 
-export function createAddDollUrl(status: ItemStatus): string {
-  return `${createListUrl(status)}/add`;
+export function createAddDollUrl(status: ItemStatus, searchText = ''): string {
+  const path = `${createListUrl(status)}/add`;
+  const parameters = new URLSearchParams({ [SEARCH_TEXT_PARAMETER]: searchText });
+  return searchText === '' ? path : `${path}?${parameters}`;
 }
 
 /** An invalid parameter, as in a truncated bookmark, falls back to its default. */
