@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
@@ -49,9 +50,12 @@ export function Banner({
   const { backgroundColor, titleColor, messageColor } = getBannerColors(useTheme(), tone);
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? (title ?? message ?? null) : null);
+  const hasLargeText = useHasLargeText();
+  const link = action && <TextLink {...action} color={titleColor} />;
+  const isLinkStacked = hasLargeText && children !== undefined;
   return (
     <View role={isAlert ? 'alert' : undefined} style={[styles.banner, { backgroundColor }, style]}>
-      {icon && <Icon name={icon} size={22} color={titleColor} />}
+      {icon && !hasLargeText && <Icon name={icon} size={22} color={titleColor} />}
       <View style={styles.texts}>
         {title ? (
           <Text variant={tone === 'inverse' ? 'bodyStrong' : 'label'} color={titleColor}>
@@ -64,8 +68,9 @@ export function Banner({
           </Text>
         ) : null}
         {children}
+        {isLinkStacked && <View style={styles.stackedLink}>{link}</View>}
       </View>
-      {action && <TextLink {...action} color={titleColor} />}
+      {!isLinkStacked && link}
     </View>
   );
 }
@@ -82,4 +87,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   texts: { flex: 1 },
+  stackedLink: { alignItems: 'flex-start', paddingTop: spacing.sm },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { usePurchases } from '../../context/PurchasesContext';
 import { useStyles } from '../../context/ThemeContext';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -32,11 +33,12 @@ interface PackCardProps {
 
 export function PackCard(props: PackCardProps) {
   const styles = useStyles(createStyles);
+  const hasLargeText = useHasLargeText();
   const { name, description } = PACK_WORDING[props.product];
   return (
     <Card isInset style={styles.card}>
       <View style={styles.row}>
-        <View style={styles.summary}>
+        <View style={[styles.summary, hasLargeText && styles.fullWidthSummary]}>
           <View style={styles.arch}>
             <Icon name={PACK_ICONS[props.product]} color="primary" />
           </View>
@@ -56,7 +58,12 @@ export function PackCard(props: PackCardProps) {
           {PAID_THEMES.map((theme) => (
             <View key={theme.id} style={styles.swatch}>
               <ThemeSwatch theme={theme} height={82} />
-              <Text variant="caption" color="textSecondary" align="center">
+              <Text
+                variant="caption"
+                color="textSecondary"
+                align="center"
+                maxFontSizeMultiplier={1}
+              >
                 {theme.name}
               </Text>
             </View>
@@ -114,6 +121,7 @@ const createStyles = ({ colors }: Theme) =>
       alignItems: 'center',
       gap: spacing.md,
     },
+    fullWidthSummary: { flexBasis: '100%' },
     fill: { flex: 1 },
     arch: {
       width: ARCH_WIDTH,

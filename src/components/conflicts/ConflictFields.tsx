@@ -2,6 +2,7 @@ import type { ConflictPrompt } from '@vitrine/client';
 import type { ConflictRow, ConflictSide } from '@vitrine/domain';
 import { spacing } from '@vitrine/theme';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { Card } from '../Card';
 import { DisplayValueView } from '../DisplayValueView';
 import { Text } from '../Text';
@@ -12,7 +13,9 @@ const SIDES: ConflictSide[] = ['theirs', 'mine'];
 const MAX_SIDE_BY_SIDE_LENGTH = 40;
 
 function ConflictField({ prompt, row }: { prompt: ConflictPrompt; row: ConflictRow }) {
-  const isStacked = SIDES.some((side) => row.values[side].text.length > MAX_SIDE_BY_SIDE_LENGTH);
+  const hasLargeText = useHasLargeText();
+  const isStacked =
+    hasLargeText || SIDES.some((side) => row.values[side].text.length > MAX_SIDE_BY_SIDE_LENGTH);
   return (
     <View role="radiogroup" aria-label={row.label} style={styles.field}>
       <Text variant="label">{row.label}</Text>

@@ -1,8 +1,9 @@
 import { CONDITION_LABELS, getCoverImageKey, type Item } from '@vitrine/domain';
 import { radii, spacing, type Theme } from '@vitrine/theme';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../../context/ThemeContext';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { Badge } from '../Badge';
 import { CheckMark } from '../CheckMark';
 import { DollSummary } from '../DollSummary';
@@ -11,9 +12,6 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { GotItButton } from './GotItButton';
 import { useItemPress } from './useItemPress';
-
-/** With larger text, "Got it" beside the title would leave it no room. */
-const MAX_INLINE_FONT_SCALE = 1.3;
 
 interface DollRowProps {
   item: Item;
@@ -25,7 +23,7 @@ interface DollRowProps {
 export const DollRow = memo(function DollRow({ item, isFirst, isLast }: DollRowProps) {
   const styles = useStyles(createStyles);
   const { isSelecting, isSelected, pressProps } = useItemPress(item);
-  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const isStacked = useHasLargeText();
   const isOwned = item.status === 'owned';
   const chevron = isOwned && <Icon name="chevron-forward" size={18} color="textSecondary" />;
   return (

@@ -1,5 +1,5 @@
 import { useAddDoll, useLikelyDuplicates, type CatalogEditor } from '@vitrine/client';
-import { formatVariant, LIST_NAMES, type ItemStatus } from '@vitrine/domain';
+import { formatVariant, LIST_NAMES, type CatalogDoll, type ItemStatus } from '@vitrine/domain';
 import { useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -7,6 +7,7 @@ import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { DollSummary } from '../../components/DollSummary';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 
 interface LikelyDuplicatesProps {
   form: CatalogEditor['form'];
@@ -22,8 +23,21 @@ export function LikelyDuplicates({ form, status, onAdded }: LikelyDuplicatesProp
   const dolls = useLikelyDuplicates(form.control);
   const { addDoll, pendingAddition, duplicateOffer } = useAddDoll({ onAdded });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasLargeText = useHasLargeText();
   const [closestDoll] = dolls;
   if (closestDoll === undefined) return null;
+
+  const renderAddButton = (doll: CatalogDoll) => (
+    <Button
+      label="Add"
+      accessibilityLabel={`Add to ${LIST_NAMES[status]} instead: ${doll.title}`}
+      icon="add"
+      size="small"
+      isLoading={pendingAddition?.dollId === doll.id}
+      disabled={pendingAddition !== null}
+      onPress={() => addDoll(doll, status)}
+    />
+  );
 
   const otherDollsText = dolls.length > 1 ? ` and ${dolls.length - 1} more` : '';
   return (
@@ -56,21 +70,12 @@ export function LikelyDuplicates({ form, status, onAdded }: LikelyDuplicatesProp
             key={doll.id}
             doll={doll}
             imageKey={doll.imageKey}
-            trailing={
-              <Button
-                label="Add"
-                accessibilityLabel={`Add to ${LIST_NAMES[status]} instead: ${doll.title}`}
-                icon="add"
-                size="small"
-                isLoading={pendingAddition?.dollId === doll.id}
-                disabled={pendingAddition !== null}
-                onPress={() => addDoll(doll, status)}
-              />
-            }
+            trailing={!hasLargeText && renderAddButton(doll)}
           >
             <Text variant="footnote" color="textSecondary" numberOfLines={2}>
               {formatVariant(doll)}
             </Text>
+            {hasLargeText && renderAddButton(doll)}
           </DollSummary>
         ))}
       </Sheet>

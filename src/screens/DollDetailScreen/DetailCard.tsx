@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { TextLink } from '../../components/TextLink';
 import { useStyles } from '../../context/ThemeContext';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useRootNavigation } from '../../navigation/routes';
 
 const SECTIONS = {
@@ -28,6 +29,7 @@ export function DetailCard({ item, source }: DetailCardProps) {
   const { title, editRoute, permission } = SECTIONS[source];
   const canEdit = useConnection()[permission];
   const rows = listDetailRows(item, source, useFormatters());
+  const hasLargeText = useHasLargeText();
   const orderedRows = [
     ...rows.filter((row) => !row.isLongText),
     ...rows.filter((row) => row.isLongText),
@@ -50,7 +52,7 @@ export function DetailCard({ item, source }: DetailCardProps) {
             accessible
             aria-label={`${label}: ${text}`}
             style={[
-              isLongText ? styles.fullRow : styles.halfRow,
+              isLongText || hasLargeText ? styles.fullRow : styles.halfRow,
               name === 'personalNotes' && styles.note,
             ]}
           >

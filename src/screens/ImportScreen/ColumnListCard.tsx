@@ -7,6 +7,7 @@ import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
 import { Select } from '../../components/Select';
 import { Text } from '../../components/Text';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 
 const ARROW_SIZE = 16;
 
@@ -17,24 +18,27 @@ const TARGET_OPTIONS = IMPORT_TARGET_OPTIONS.map(({ value, label, isShared }) =>
 }));
 
 export function ColumnListCard({ mapping }: { mapping: ColumnMapping }) {
+  const isStacked = useHasLargeText();
   return (
     <Card padding="none" style={styles.card}>
-      <View style={styles.row}>
-        <Text variant="overline" color="textSecondary" style={styles.source}>
-          Your column
-        </Text>
-        <View style={styles.arrow} />
-        <Text variant="overline" color="textSecondary" style={styles.target}>
-          Goes into
-        </Text>
-      </View>
+      {!isStacked && (
+        <View style={styles.row}>
+          <Text variant="overline" color="textSecondary" style={styles.source}>
+            Your column
+          </Text>
+          <View style={styles.arrow} />
+          <Text variant="overline" color="textSecondary" style={styles.target}>
+            Goes into
+          </Text>
+        </View>
+      )}
       {mapping.table.columns.map(({ index, label, sampleValue }, position) => {
         const target = mapping.settings.targets[index] ?? 'skip';
         return (
           <View key={index}>
             {position > 0 && <Divider />}
-            <View style={[styles.row, styles.columnRow]}>
-              <View style={styles.source}>
+            <View style={[!isStacked && styles.row, styles.columnRow]}>
+              <View style={!isStacked && styles.source}>
                 <Text variant="bodyStrong" numberOfLines={2}>
                   {label}
                 </Text>
@@ -42,7 +46,7 @@ export function ColumnListCard({ mapping }: { mapping: ColumnMapping }) {
                   {sampleValue ?? 'No values'}
                 </Text>
               </View>
-              <Icon name="arrow-forward" size={ARROW_SIZE} color="textSecondary" />
+              {!isStacked && <Icon name="arrow-forward" size={ARROW_SIZE} color="textSecondary" />}
               <Select
                 label={`${label} goes into`}
                 isLabelHidden
@@ -50,7 +54,7 @@ export function ColumnListCard({ mapping }: { mapping: ColumnMapping }) {
                 options={TARGET_OPTIONS}
                 value={target}
                 onChange={(newTarget) => mapping.setTarget(index, newTarget)}
-                style={styles.target}
+                style={!isStacked && styles.target}
               />
             </View>
           </View>
@@ -63,7 +67,7 @@ export function ColumnListCard({ mapping }: { mapping: ColumnMapping }) {
 const styles = StyleSheet.create({
   card: { padding: spacing.lg, paddingBottom: spacing.xxs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  columnRow: { paddingVertical: spacing.md },
+  columnRow: { gap: spacing.sm, paddingVertical: spacing.md },
   source: { flex: 4 },
   arrow: { width: ARROW_SIZE },
   target: { flex: 5.4 },

@@ -6,10 +6,12 @@ import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { StatRow } from '../../components/StatRow';
 import { Text } from '../../components/Text';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { ImportStatusBanner } from './ImportStatusBanner';
 import { RejectedRowsBanner } from './RejectedRowsBanner';
 
 function SharingCard({ notice }: { notice: SharingNotice }) {
+  const isStacked = useHasLargeText();
   return (
     <Card title={notice.title}>
       <Text variant="footnote" color="textSecondary">
@@ -17,11 +19,16 @@ function SharingCard({ notice }: { notice: SharingNotice }) {
       </Text>
       <Card isInset style={styles.fields}>
         {notice.fields.map(({ label, sampleText }) => (
-          <View key={label} style={styles.field}>
-            <Text variant="label" style={styles.fieldLabel}>
+          <View key={label} style={!isStacked && styles.field}>
+            <Text variant="label" style={!isStacked && styles.fieldLabel}>
               {label}
             </Text>
-            <Text variant="footnote" color="textSecondary" numberOfLines={2} style={styles.samples}>
+            <Text
+              variant="footnote"
+              color="textSecondary"
+              numberOfLines={2}
+              style={!isStacked && styles.samples}
+            >
               {sampleText}
             </Text>
           </View>

@@ -19,6 +19,7 @@ export function SampleSheetIllustration() {
               variant={rowIndex === 0 ? 'captionStrong' : 'caption'}
               color={rowIndex === 0 ? 'primary' : 'textSecondary'}
               numberOfLines={1}
+              allowFontScaling={false}
               style={{ flex: COLUMN_WEIGHTS[columnIndex] }}
             >
               {cell}

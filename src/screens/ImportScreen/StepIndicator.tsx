@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ContentColumn } from '../../components/ContentColumn';
 import { Text } from '../../components/Text';
 import { useStyles } from '../../context/ThemeContext';
+import { MAX_INLINE_FONT_SCALE } from '../../hooks/useHasLargeText';
 
 export function StepIndicator({ currentIndex }: { currentIndex: number }) {
   const styles = useStyles(createStyles);
@@ -19,6 +20,7 @@ export function StepIndicator({ currentIndex }: { currentIndex: number }) {
           <Text
             variant={index === currentIndex ? 'captionStrong' : 'caption'}
             color={index === currentIndex ? 'primary' : 'textSecondary'}
+            maxFontSizeMultiplier={MAX_INLINE_FONT_SCALE}
           >
             {label}
           </Text>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { BarButton } from './BarButton';
 import { ChartCard, type ChartProps } from './ChartCard';
 import { getChartColors } from './chartColors';
@@ -10,6 +11,7 @@ import { getChartColors } from './chartColors';
 /** One bar split into shares. Its legend holds the same buttons, for screen readers too. */
 export function StackedChart(props: ChartProps) {
   const theme = useTheme();
+  const hasLargeText = useHasLargeText();
   const { strong, medium, faint } = getChartColors(theme);
   const segmentColors = [strong, medium, faint, theme.colors.accent, theme.colors.text];
   const segments = props.chart.bars
@@ -39,7 +41,12 @@ export function StackedChart(props: ChartProps) {
       </View>
       <View style={styles.legend}>
         {segments.map(({ bar, backgroundColor }) => (
-          <BarButton key={bar.label} {...props} bar={bar} style={styles.legendEntry}>
+          <BarButton
+            key={bar.label}
+            {...props}
+            bar={bar}
+            style={[styles.legendEntry, hasLargeText && styles.fullWidthEntry]}
+          >
             <View style={[styles.dot, { backgroundColor }]} />
             <Text variant="footnote" style={styles.legendLabel}>
               {bar.label}
@@ -69,6 +76,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  fullWidthEntry: { width: '100%' },
   dot: { width: 10, height: 10, borderRadius: radii.pill },
   legendLabel: { flex: 1 },
 });

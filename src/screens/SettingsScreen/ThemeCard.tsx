@@ -83,6 +83,7 @@ function ThemeTile({ theme, isLocked, disabled, onPress }: ThemeTileProps) {
         color={isSelected ? 'text' : 'textSecondary'}
         align="center"
         numberOfLines={1}
+        maxFontSizeMultiplier={1}
         adjustsFontSizeToFit
       >
         {theme.name}
