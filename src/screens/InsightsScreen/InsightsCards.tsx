@@ -1,5 +1,5 @@
 import { useItems, useStatistics } from '@vitrine/client';
-import type { Filter } from '@vitrine/domain';
+import { listCountFigures, type Filter } from '@vitrine/domain';
 import { StatRow } from '../../components/StatRow';
 import { useRootNavigation } from '../../navigation/routes';
 import { useBrowseActions } from '../../store/browseStore';
@@ -16,12 +16,7 @@ export function InsightsCards() {
   const wishlistCount = useItems('wishlist').length;
   const { totals, charts, mostValuableItems } = statistics;
 
-  const stats = [
-    { label: 'Dolls', count: totals.dollCount },
-    { label: 'Pieces', count: totals.pieceCount },
-    { label: 'Brands', count: statistics.brandCount },
-    { label: 'On wishlist', count: wishlistCount },
-  ].map(({ label, count }) => ({ label, value: count.toLocaleString('en-US') }));
+  const stats = listCountFigures({ ...totals, brandCount: statistics.brandCount, wishlistCount });
 
   function openFilteredCollection(filter: Filter) {
     applyOnlyFilter('owned', filter);

@@ -1,5 +1,4 @@
-import { createExportCsv, createExportFileName } from '@vitrine/domain';
-import { sortBy } from 'es-toolkit';
+import { createExportCsv, createExportFileName, sortForExport } from '@vitrine/domain';
 import { useSession } from '../hooks/ClientProvider';
 import { useCollectionStatus } from '../hooks/syncHooks';
 
@@ -22,7 +21,7 @@ export function useCollectionExport(): CollectionExport {
 
   async function createExportFile(): Promise<ExportFile> {
     const { owned, wishlist } = session.itemStore.getState();
-    const items = [...sortBy(owned, ['addedAt']), ...sortBy(wishlist, ['addedAt'])];
+    const items = [...sortForExport(owned), ...sortForExport(wishlist)];
     return {
       fileName: createExportFileName(Date.now()),
       mimeType: 'text/csv',

@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import { createCountFigure } from '../browsing/collectionCounts';
 import type { ValueFormatters } from '../fields';
 import { CONDITION_LABELS, type Item } from '../items/item';
 import { formatFilterLabel } from '../query/filterLabel';
@@ -112,8 +113,8 @@ export function createReportSummary(
   return {
     scope: describeScope(query, formatters),
     figures: {
-      dolls: { label: 'Dolls', value: totals.dollCount.toLocaleString('en-US') },
-      pieces: { label: 'Pieces', value: totals.pieceCount.toLocaleString('en-US') },
+      dolls: createCountFigure(totals.dollCount, 'Doll'),
+      pieces: createCountFigure(totals.pieceCount, 'Piece'),
       totalCost: { label: 'Total cost', value: formatters.formatMoney(totals.totalCostCents) },
       totalValue: { label: 'Total value', value: formatters.formatMoney(totals.totalValueCents) },
     },

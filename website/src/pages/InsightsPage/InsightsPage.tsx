@@ -1,4 +1,5 @@
 import { useCollectionStatus, useItems, useSession, useStatistics } from '@vitrine/client';
+import { listCountFigures } from '@vitrine/domain';
 import { Card } from '../../components/Card';
 import { EmptyListState } from '../../components/EmptyListState';
 import { LoadFailureState } from '../../components/EmptyState';
@@ -32,12 +33,7 @@ function InsightsContent() {
   }
   if (totals.dollCount === 0) return <EmptyListState status="owned" />;
 
-  const stats = [
-    { label: 'Dolls', value: totals.dollCount.toLocaleString() },
-    { label: 'Pieces', value: totals.pieceCount.toLocaleString() },
-    { label: 'Brands', value: statistics.brandCount.toLocaleString() },
-    { label: 'On wishlist', value: wishlistCount.toLocaleString() },
-  ];
+  const stats = listCountFigures({ ...totals, brandCount: statistics.brandCount, wishlistCount });
   return (
     <div className={styles.cards}>
       <div className={styles.overview}>
