@@ -1,5 +1,5 @@
 import { createItemEdit } from '@vitrine/domain';
-import { createTestAccount, readDocument } from '../helpers/accounts';
+import { callFunction, createTestAccount, readDocument } from '../helpers/accounts';
 import { buildItem } from '../helpers/builders';
 import { loseNextResponse } from '../helpers/loseNextResponse';
 import { createTestClient, createTestDevice, disposeTestClients } from '../helpers/testClient';
@@ -76,6 +76,15 @@ test('deleting the account removes its data from the device', async () => {
   await client.deleteAccount();
 
   expect([...device.stores.values, ...device.stores.textFiles]).toEqual([]);
+});
+
+test('deleting the account signs out another device that is open', async () => {
+  const account = await createTestAccount({ items: [buildItem()] });
+  const { client } = await createTestClient(account);
+
+  await callFunction(account, 'deleteAccount', {});
+
+  await waitUntil(() => expect(client.authStore.getState().kind).toBe('signedOut'));
 });
 
 test('a deletion whose response is lost still removes the data from the device', async () => {

@@ -46,7 +46,9 @@ export function listenToAccount(
     onSnapshot(profile, LISTEN_OPTIONS, {
       error: onInterrupt,
       next(snapshot) {
-        if (snapshot.metadata.fromCache || !snapshot.exists()) return;
+        if (snapshot.metadata.fromCache) return;
+        // Only account deletion removes a profile. The next load finds that the sign-in has ended.
+        if (!snapshot.exists()) return onInterrupt();
         onProfile(profileSchema.parse(snapshot.data()));
       },
     }),
