@@ -1,6 +1,7 @@
 import { once, takeWhile } from 'es-toolkit';
 import { FIELDS } from '../fields';
 import type { Item } from '../items/item';
+import { forEachInSlices } from '../timeSlicing';
 import { tokenizeText } from '../values/text';
 import { normalizeText, type TextNormalizer } from './filterPredicate';
 import type { IndexEntry } from './indexEntry';
@@ -62,6 +63,14 @@ export class EntrySearcher {
       this.steps.push({ term, matches });
     }
     return matches.items;
+  }
+
+  /** Builds the missing search keys of `entries` in time slices. */
+  prepareEntries(entries: readonly IndexEntry[]): Promise<void> {
+    return forEachInSlices(
+      entries.filter((entry) => entry.searchKey === null),
+      (entry) => (entry.searchKey ??= this.createSearchKey(entry.item)),
+    );
   }
 
   private createSearchKey(item: Item): string {

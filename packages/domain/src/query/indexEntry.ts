@@ -9,7 +9,7 @@ export interface IndexEntry {
   readonly yearKey: number;
   /** The key of the current sort field; null when that field is empty. */
   sortKey: SortKey | null;
-  /** Null until the first search. */
+  /** Null until a search, or its preparation, needs it. */
   searchKey: string | null;
 }
 

@@ -34,6 +34,17 @@ test('every word of the search must match', () => {
   expect(searchItems([buildItem({ title: 'Apple Girl' })], 'apple zebra')).toEqual([]);
 });
 
+test('a prepared search finds the matching item', async () => {
+  const items = [buildItem({ title: 'Zebra' }), buildItem({ title: 'Cécile Rey' })];
+  const index = new ItemIndex();
+  index.selectItems(items, DEFAULT_ITEM_QUERY, true);
+
+  await index.prepareSearch();
+
+  const query = { ...DEFAULT_ITEM_QUERY, searchText: 'cecile' };
+  expect(index.selectItems(items, query, true)).toEqual([items[1]]);
+});
+
 test('a search of spaces alone matches everything', () => {
   expect(searchItems([buildItem(), buildItem()], '  ')).toHaveLength(2);
 });

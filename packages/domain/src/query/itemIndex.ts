@@ -31,6 +31,11 @@ export class ItemIndex {
     return this.searcher.searchEntries(filteredEntries, query.searchText);
   }
 
+  /** Does the one-time work of a search of the last `items` ahead, without blocking the thread. */
+  prepareSearch(): Promise<void> {
+    return this.searcher.prepareEntries(this.lastFiltering.input);
+  }
+
   private filterEntries(input: readonly IndexEntry[], filters: readonly Filter[]) {
     const { lastFiltering } = this;
     if (input === lastFiltering.input && isEqual(filters, lastFiltering.filters)) {
