@@ -17,8 +17,8 @@ import { handleMediaRequest } from './media/handleMediaRequest';
 import type { ObjectStore } from './media/objectStore';
 import type { StoreVerifiers } from './purchases/storeVerifier';
 import { validatePurchase } from './purchases/validatePurchase';
-import { requireUserId } from './shared/authentication';
-import { parseDollDocument } from './shared/documents';
+import { requireUserId } from './common/authentication';
+import { parseDollDocument } from './common/documents';
 
 /** The getters run within a request, because a secret has no value while functions are deployed. */
 export interface FunctionDependencies {

@@ -1,7 +1,7 @@
 import { EMPTY_PERSONAL_FIELDS, REMOVED_ITEM_RETENTION_DAYS } from '@vitrine/domain';
 import { deleteExpiredData } from '../../functions/src/deleteExpiredData';
 import { removePhoto } from '../../functions/src/media/removePhoto';
-import { DAY_MS, HOUR_MS } from '../../functions/src/shared/durations';
+import { DAY_MS, HOUR_MS } from '../../functions/src/common/durations';
 import { buildItem, createTestId } from '../helpers/builders';
 import {
   countPhotoFiles,

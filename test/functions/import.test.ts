@@ -3,8 +3,8 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { importDolls } from '../../functions/src/import/importDolls';
 import { matchImportedDolls } from '../../functions/src/import/matchImportedDolls';
 import { undoImport } from '../../functions/src/import/undoImport';
-import { HOUR_MS } from '../../functions/src/shared/durations';
-import { getRateCounterReference } from '../../functions/src/shared/rateLimit';
+import { HOUR_MS } from '../../functions/src/common/durations';
+import { getRateCounterReference } from '../../functions/src/common/rateLimit';
 import { buildCatalogFields, createTestId } from '../helpers/builders';
 import { parseContent } from '../helpers/importFiles';
 import {

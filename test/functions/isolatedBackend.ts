@@ -7,7 +7,7 @@ import { LOOPBACK_HOST } from '../../dev/ports';
 import { createDoll } from '../../functions/src/catalog/createDoll';
 import { updateDoll } from '../../functions/src/catalog/updateDoll';
 import { uploadPhoto } from '../../functions/src/media/uploadPhoto';
-import { createItemDocument } from '../../functions/src/shared/documents';
+import { createItemDocument } from '../../functions/src/common/documents';
 import { adminAuth } from '../helpers/admin';
 import { buildCatalogFields, createTestId } from '../helpers/builders';
 import { createJpeg } from '../helpers/photos';

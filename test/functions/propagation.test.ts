@@ -1,7 +1,7 @@
 import { createItem } from '@vitrine/domain';
 import { propagateDoll } from '../../functions/src/catalog/propagateDoll';
-import { createItemDocument } from '../../functions/src/shared/documents';
-import { PAGE_SIZE } from '../../functions/src/shared/readPages';
+import { createItemDocument } from '../../functions/src/common/documents';
+import { PAGE_SIZE } from '../../functions/src/common/readPages';
 import { buildDoll, buildItem, createTestId } from '../helpers/builders';
 import { firestore, readFields, writeItem } from './isolatedBackend';
 

@@ -3,8 +3,8 @@ import {
   MAX_IMPORTED_DOLLS_PER_DAY,
   MAX_UPLOADS_PER_HOUR,
 } from '@vitrine/domain';
-import { MINUTE_MS } from '../../functions/src/shared/durations';
-import { consumeRateLimit, getRateCounterReference } from '../../functions/src/shared/rateLimit';
+import { MINUTE_MS } from '../../functions/src/common/durations';
+import { consumeRateLimit, getRateCounterReference } from '../../functions/src/common/rateLimit';
 import { createTestId } from '../helpers/builders';
 import { createCatalogDoll, editDoll, firestore, uploadNewPhoto } from './isolatedBackend';
 

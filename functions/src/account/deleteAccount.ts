@@ -1,11 +1,11 @@
 import { createAccountToken } from '@vitrine/domain';
 import { FirebaseAuthError, type Auth } from 'firebase-admin/auth';
 import { FieldValue, type Firestore, type Query } from 'firebase-admin/firestore';
-import type { Backend } from '../shared/backend';
+import type { Backend } from '../common/backend';
 import { createRemovalUpdate, deletePhotoFiles } from '../media/deletePhoto';
 import type { ObjectStore } from '../media/objectStore';
-import { readPages } from '../shared/readPages';
-import { getDeletedUserReference, getUserReference } from '../shared/references';
+import { readPages } from '../common/readPages';
+import { getDeletedUserReference, getUserReference } from '../common/references';
 
 /** Deletes the profile with its items, entitlements and rate counters. */
 async function deleteUserDocuments(firestore: Firestore, userId: string) {

@@ -1,6 +1,6 @@
 import { logger } from 'firebase-functions/logger';
-import type { Backend } from '../shared/backend';
-import { readPages } from '../shared/readPages';
+import type { Backend } from '../common/backend';
+import { readPages } from '../common/readPages';
 import { deleteAccount } from './deleteAccount';
 
 /** Completes each deletion that a timeout or an outage interrupted and no client retried. */

@@ -1,8 +1,8 @@
 import type { CatalogDoll } from '@vitrine/domain';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { readUpload } from '../media/uploadRecord';
-import { createRequestError } from '../shared/errors';
-import { getUploadReference } from '../shared/references';
+import { createRequestError } from '../common/errors';
+import { getUploadReference } from '../common/references';
 
 /**
  * Throws unless `doll.imageKey` is null, a catalog photo that `userId` uploaded, or a photo that

@@ -11,11 +11,11 @@ import {
 } from '@vitrine/domain';
 import { mapValues, pick } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { runUserTransaction } from '../shared/authentication';
-import { createItemDocument, parseDollDocument } from '../shared/documents';
-import { createRequestError, parseRequest } from '../shared/errors';
-import { consumeRateLimit } from '../shared/rateLimit';
-import { getDollReference, getItemReference, getRevisionsCollection } from '../shared/references';
+import { runUserTransaction } from '../common/authentication';
+import { createItemDocument, parseDollDocument } from '../common/documents';
+import { createRequestError, parseRequest } from '../common/errors';
+import { consumeRateLimit } from '../common/rateLimit';
+import { getDollReference, getItemReference, getRevisionsCollection } from '../common/references';
 import { assertPhotoIsAttachable, markPhotoAsUsed } from './catalogPhoto';
 import { getLatestCurrentYear } from './currentYear';
 import { saveDollEdit } from './saveDollEdit';

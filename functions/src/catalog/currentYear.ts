@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../shared/durations';
+import { HOUR_MS } from '../common/durations';
 
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 

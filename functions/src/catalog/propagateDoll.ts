@@ -1,7 +1,7 @@
 import type { CatalogDoll } from '@vitrine/domain';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
-import { createCatalogCopyUpdate } from '../shared/documents';
-import { readPages } from '../shared/readPages';
+import { createCatalogCopyUpdate } from '../common/documents';
+import { readPages } from '../common/readPages';
 
 const VERSION_FIELD_PATH = 'catalogDoll.version';
 

@@ -4,9 +4,9 @@ import {
   createCatalogCopyUpdate,
   createDollUpdate,
   createRevisionDocument,
-} from '../shared/documents';
-import { consumeRateLimit } from '../shared/rateLimit';
-import { getDollReference, getItemReference, getRevisionsCollection } from '../shared/references';
+} from '../common/documents';
+import { consumeRateLimit } from '../common/rateLimit';
+import { getDollReference, getItemReference, getRevisionsCollection } from '../common/references';
 import { assertPhotoIsAttachable, markPhotoAsUsed } from './catalogPhoto';
 
 interface DollEdit {

@@ -4,10 +4,10 @@ import {
   type SaveDollResponse,
 } from '@vitrine/domain';
 import type { Firestore } from 'firebase-admin/firestore';
-import { runUserTransaction } from '../shared/authentication';
-import { parseDollDocument } from '../shared/documents';
-import { createRequestError, parseRequest } from '../shared/errors';
-import { getDollReference } from '../shared/references';
+import { runUserTransaction } from '../common/authentication';
+import { parseDollDocument } from '../common/documents';
+import { createRequestError, parseRequest } from '../common/errors';
+import { getDollReference } from '../common/references';
 import { getLatestCurrentYear } from './currentYear';
 import { saveDollEdit } from './saveDollEdit';
 

@@ -1,7 +1,7 @@
 import type { CatalogDoll } from '@vitrine/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { createDollDocument, createRevisionDocument } from '../shared/documents';
-import { getDollReference, getRevisionsCollection } from '../shared/references';
+import { createDollDocument, createRevisionDocument } from '../common/documents';
+import { getDollReference, getRevisionsCollection } from '../common/references';
 
 /** Writes a catalog doll and its first revision. The transaction fails if the doll exists. */
 export function writeNewDoll(

@@ -1,8 +1,8 @@
 import { CATALOG_FIELD_NAMES, type CatalogDoll, type DollLookup } from '@vitrine/domain';
 import { chunk, uniq } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
-import { parseDollDocument } from '../shared/documents';
-import { getDollReference } from '../shared/references';
+import { parseDollDocument } from '../common/documents';
+import { getDollReference } from '../common/references';
 
 const MAX_IN_FILTER_VALUE_COUNT = 30;
 /** Leaves out `searchPrefixes`, the largest part of a document. */

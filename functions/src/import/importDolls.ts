@@ -21,11 +21,11 @@ import {
 import { createHash } from 'node:crypto';
 import { getLatestCurrentYear } from '../catalog/currentYear';
 import { writeNewDoll } from '../catalog/writeNewDoll';
-import { runUserTransaction } from '../shared/authentication';
-import { createItemDocument, parseDollDocument } from '../shared/documents';
-import { parseRequest } from '../shared/errors';
-import { consumeRateLimit } from '../shared/rateLimit';
-import { getDollReference, getItemReference } from '../shared/references';
+import { runUserTransaction } from '../common/authentication';
+import { createItemDocument, parseDollDocument } from '../common/documents';
+import { parseRequest } from '../common/errors';
+import { consumeRateLimit } from '../common/rateLimit';
+import { getDollReference, getItemReference } from '../common/references';
 import { DOLL_FIELD_MASK } from './findCatalogDolls';
 
 const restorableFieldsSchema = editableFieldsSchema.omit({ addedAt: true, removedAt: true });

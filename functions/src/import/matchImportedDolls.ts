@@ -1,7 +1,7 @@
 import { matchImportedDollsRequestSchema, type MatchImportedDollsResponse } from '@vitrine/domain';
 import type { Firestore } from 'firebase-admin/firestore';
-import { runUserTransaction } from '../shared/authentication';
-import { parseRequest } from '../shared/errors';
+import { runUserTransaction } from '../common/authentication';
+import { parseRequest } from '../common/errors';
 import { findCatalogDolls } from './findCatalogDolls';
 
 /** Tells the review which dolls the catalog already has. It writes nothing. */

@@ -5,9 +5,9 @@ import {
   type UndoImportResponse,
 } from '@vitrine/domain';
 import { FieldValue, Timestamp, type Firestore } from 'firebase-admin/firestore';
-import { runUserTransaction } from '../shared/authentication';
-import { parseRequest } from '../shared/errors';
-import { getItemsCollection } from '../shared/references';
+import { runUserTransaction } from '../common/authentication';
+import { parseRequest } from '../common/errors';
+import { getItemsCollection } from '../common/references';
 
 /** Removes one batch of the items that an import added and that have not been edited since. */
 export async function undoImport(

@@ -7,9 +7,9 @@ import {
 } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { readUpload } from '../media/uploadRecord';
-import { DAY_MS } from '../shared/durations';
-import { readPages } from '../shared/readPages';
-import { getUploadReference } from '../shared/references';
+import { DAY_MS } from '../common/durations';
+import { readPages } from '../common/readPages';
+import { getUploadReference } from '../common/references';
 
 const removalSchema = z.object({
   userId: z.string(),

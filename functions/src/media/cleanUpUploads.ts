@@ -1,6 +1,6 @@
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
-import { readPages } from '../shared/readPages';
-import { getUploadReference } from '../shared/references';
+import { readPages } from '../common/readPages';
+import { getUploadReference } from '../common/references';
 import { createRemovalUpdate, deletePhotoFiles, isPhotoInUse } from './deletePhoto';
 import type { ObjectStore } from './objectStore';
 import { readUpload, UNUSED_UPLOAD_RETENTION_MS } from './uploadRecord';

@@ -1,6 +1,6 @@
 import { getPhotoPath } from '@vitrine/domain';
 import { Filter, Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
-import { getItemsCollection, getUploadReference } from '../shared/references';
+import { getItemsCollection, getUploadReference } from '../common/references';
 import type { ObjectStore } from './objectStore';
 import type { UploadRecord } from './uploadRecord';
 

@@ -1,9 +1,9 @@
 import { randomIdSchema } from '@vitrine/domain';
 import { FirebaseAuthError, type Auth } from 'firebase-admin/auth';
 import { HttpsError, type Request } from 'firebase-functions/https';
-import type { Backend } from '../shared/backend';
-import { requireUserId } from '../shared/authentication';
-import { parseRequest } from '../shared/errors';
+import type { Backend } from '../common/backend';
+import { requireUserId } from '../common/authentication';
+import { parseRequest } from '../common/errors';
 import { removePhoto } from './removePhoto';
 import { uploadPhoto } from './uploadPhoto';
 import { photoPurposeSchema } from './uploadRecord';

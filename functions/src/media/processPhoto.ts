@@ -1,5 +1,5 @@
 import { MAX_PHOTO_PIXELS, THUMBNAIL_EDGE_PIXELS, type ImageVariant } from '@vitrine/domain';
-import { createRequestError } from '../shared/errors';
+import { createRequestError } from '../common/errors';
 import type { StoredFile } from './objectStore';
 
 // Optimized Huffman tables would keep the whole image's coefficients in memory.

@@ -1,7 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { runUserTransaction } from '../shared/authentication';
-import { createRequestError } from '../shared/errors';
-import { getUploadReference } from '../shared/references';
+import { runUserTransaction } from '../common/authentication';
+import { createRequestError } from '../common/errors';
+import { getUploadReference } from '../common/references';
 import { createRemovalUpdate, deletePhotoFiles, isPhotoInUse } from './deletePhoto';
 import type { ObjectStore } from './objectStore';
 import { readUpload } from './uploadRecord';

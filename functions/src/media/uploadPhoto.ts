@@ -6,10 +6,10 @@ import {
 } from '@vitrine/domain';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { createHash } from 'node:crypto';
-import { runUserTransaction } from '../shared/authentication';
-import { createRequestError } from '../shared/errors';
-import { consumeRateLimit } from '../shared/rateLimit';
-import { getUploadReference } from '../shared/references';
+import { runUserTransaction } from '../common/authentication';
+import { createRequestError } from '../common/errors';
+import { consumeRateLimit } from '../common/rateLimit';
+import { getUploadReference } from '../common/references';
 import { deletePhotoFiles } from './deletePhoto';
 import type { ObjectStore } from './objectStore';
 import { processPhoto } from './processPhoto';

@@ -1,7 +1,7 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { DAY_MS } from '../shared/durations';
-import { getUploadReference } from '../shared/references';
+import { DAY_MS } from '../common/durations';
+import { getUploadReference } from '../common/references';
 
 export const photoPurposeSchema = z.enum(['catalog', 'personal']);
 

@@ -7,9 +7,9 @@ import {
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 import { createHash } from 'node:crypto';
-import { runUserTransaction } from '../shared/authentication';
-import { createRequestError, parseRequest } from '../shared/errors';
-import { getUserReference } from '../shared/references';
+import { runUserTransaction } from '../common/authentication';
+import { createRequestError, parseRequest } from '../common/errors';
+import { getUserReference } from '../common/references';
 import type { StoreVerifiers, VerifiedPurchase } from './storeVerifier';
 
 const REJECTION_MESSAGES = {
