@@ -93,7 +93,12 @@ export function getCatalogDoll(item: Item): CatalogDoll {
   return { id: item.dollId, ...item.catalogDoll };
 }
 
+/** Ignores a cover whose photo another device removed at the time the cover was chosen. */
+export function getPersonalCoverKey({ coverPhotoKey, photoKeys }: Item): string | null {
+  return coverPhotoKey !== null && photoKeys.includes(coverPhotoKey) ? coverPhotoKey : null;
+}
+
 /** Returns the key of the photo that represents `item` in its owner's views. */
 export function getCoverImageKey(item: Item): string | null {
-  return item.coverPhotoKey ?? item.catalogDoll.imageKey;
+  return getPersonalCoverKey(item) ?? item.catalogDoll.imageKey;
 }

@@ -1,5 +1,5 @@
 import { without } from 'es-toolkit';
-import type { EditableFields, Item } from './item';
+import { getCoverImageKey, type EditableFields, type Item } from './item';
 
 type PhotoValues = Partial<Pick<EditableFields, 'photoKeys' | 'coverPhotoKey'>>;
 
@@ -7,8 +7,7 @@ type PhotoValues = Partial<Pick<EditableFields, 'photoKeys' | 'coverPhotoKey'>>;
 export function getValuesWithPhoto(item: Item, photoKey: string): PhotoValues {
   if (item.photoKeys.includes(photoKey)) return {};
   const photoKeys = [...item.photoKeys, photoKey];
-  const hasPicture = item.catalogDoll.imageKey !== null || item.coverPhotoKey !== null;
-  return hasPicture ? { photoKeys } : { photoKeys, coverPhotoKey: photoKey };
+  return getCoverImageKey(item) !== null ? { photoKeys } : { photoKeys, coverPhotoKey: photoKey };
 }
 
 export function getValuesWithoutPhoto(item: Item, photoKey: string): PhotoValues {

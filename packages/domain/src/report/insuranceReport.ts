@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { createCountFigure } from '../browsing/collectionCounts';
 import type { ValueFormatters } from '../fields';
-import { CONDITION_LABELS, type Item } from '../items/item';
+import { CONDITION_LABELS, getPersonalCoverKey, type Item } from '../items/item';
 import { formatFilterLabel } from '../query/filterLabel';
 import type { ItemQuery } from '../query/itemQuery';
 import { computeTotals, isItemOwned } from '../statistics/totals';
@@ -52,8 +52,9 @@ export interface InsuranceReport extends ReportSummary {
 type ReportQuery = Pick<ItemQuery, 'searchText' | 'filters'>;
 
 /** The owner's photo shows their own doll, so it takes priority over the shared catalog photo. */
-function selectPhoto({ coverPhotoKey, photoKeys, catalogDoll }: Item): ReportRow['photo'] {
-  const personalKey = coverPhotoKey ?? photoKeys[0];
+function selectPhoto(item: Item): ReportRow['photo'] {
+  const { photoKeys, catalogDoll } = item;
+  const personalKey = getPersonalCoverKey(item) ?? photoKeys[0];
   if (personalKey !== undefined) return { key: personalKey, isFromCatalog: false };
   return catalogDoll.imageKey === null ? null : { key: catalogDoll.imageKey, isFromCatalog: true };
 }
