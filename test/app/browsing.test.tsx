@@ -1,22 +1,18 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { AppState, DeviceEventEmitter, Platform } from 'react-native';
-import { readDocument, seedItems, writeDocuments } from '../helpers/accounts';
+import { readDocument, seedItems } from '../helpers/accounts';
 import { buildItem, createTestId } from '../helpers/builders';
+import { readItem } from '../helpers/dollScreens';
+import { buildItems, findTile, listTiles, TITLES, waitForTileCount } from '../helpers/listScreens';
 import { openTab, pressButton, renderApp } from '../helpers/renderApp';
 import { waitUntil } from '../helpers/waitUntil';
 
-const TITLES = ['Apple Girl', 'Violet', 'The Zebra'];
-const TILE_NAME = /^[^:]+, Pipwillow/;
+function shakeDevice(fakes) {
+  act(() => fakes.accelerometer.shake());
+}
 
-const buildItems = (overrides = {}) => TITLES.map((title) => buildItem({ title, ...overrides }));
-const readItem = (account, item) => readDocument(`users/${account.uid}/items/${item.dollId}`);
-const findTile = (title) => screen.findByRole('button', { name: `${title}, Pipwillow` });
-const listTiles = () => screen.queryAllByLabelText(TILE_NAME);
-const waitForTileCount = (count) => waitFor(() => expect(listTiles().length).toBe(count));
-const shake = (fakes) => act(() => fakes.accelerometer.shake());
-
-async function search(text) {
+async function enterSearchText(text) {
   fireEvent.changeText(await screen.findByRole('searchbox'), text);
 }
 
@@ -29,7 +25,7 @@ async function countMountedTiles(itemCount, viewMode) {
   const items = Array.from({ length: itemCount }, () => buildItem());
   await renderApp({ items, includeCatalog: false, profile: { viewMode } });
   // FlashList mounts its off-screen rows on the first update after it has drawn the visible ones.
-  await search('apple');
+  await enterSearchText('apple');
   const tileCount = listTiles().length;
   screen.unmount();
   return tileCount;
@@ -41,7 +37,7 @@ describe('Collection', () => {
       items: [...buildItems(), buildItem({ title: 'Cécile', storageLocation: 'Attic trunk' })],
     });
 
-    await search('trunk');
+    await enterSearchText('trunk');
 
     expect(await screen.findByText('1 of 4')).toBeOnTheScreen();
     expect(listTiles()).toEqual([await findTile('Cécile')]);
@@ -49,7 +45,7 @@ describe('Collection', () => {
 
   test('a search without matches offers to clear it, and is not the empty state', async () => {
     const { user } = await renderApp({ items: buildItems() });
-    await search('unicorn');
+    await enterSearchText('unicorn');
     await screen.findByText('No dolls match');
     expect(screen.queryByText('No dolls yet')).not.toBeOnTheScreen();
 
@@ -60,7 +56,7 @@ describe('Collection', () => {
 
   test('a search without matches continues in the catalog', async () => {
     const { user } = await renderApp({ items: buildItems() });
-    await search('unicorn');
+    await enterSearchText('unicorn');
 
     await pressButton(user, 'Search the catalog');
 
@@ -123,7 +119,7 @@ describe('Wishlist', () => {
     await pressButton(user, 'Got it: Apple Girl');
     await screen.findByText('No wishes yet');
 
-    const { addedAt } = await readItem(account, item);
+    const { addedAt } = await readItem(account, item.dollId);
     expect(addedAt.toMillis()).toBeGreaterThanOrEqual(startTime);
   });
 });
@@ -133,7 +129,7 @@ describe('shake', () => {
     const { fakes } = await renderApp({ items: buildItems() });
     await waitForTileCount(3);
 
-    shake(fakes);
+    shakeDevice(fakes);
 
     expect(
       await screen.findByRole('heading', { name: new RegExp(TITLES.join('|')) }),
@@ -145,14 +141,14 @@ describe('shake', () => {
     const { fakes } = await renderApp({ items: buildItems({ status: 'wishlist' }) });
     await screen.findByText('No dolls yet');
 
-    shake(fakes);
+    shakeDevice(fakes);
 
     expect(await screen.findByText('Add a doll first.')).toBeOnTheScreen();
   });
 
   test('the header button picks among the matching dolls', async () => {
     const { user } = await renderApp({ items: buildItems() });
-    await search('violet');
+    await enterSearchText('violet');
 
     await pressButton(user, 'Random doll');
 
@@ -177,106 +173,6 @@ describe('shake', () => {
     act(() => subscriptions.forEach(([, listener]) => listener('background')));
 
     expect(fakes.accelerometer.getListenerCount()).toBe(0);
-  });
-});
-
-describe('multi-select', () => {
-  test('a long press selects a doll', async () => {
-    const { user } = await renderApp({ items: buildItems() });
-
-    await user.longPress(await findTile('Violet'), { duration: 700 });
-
-    expect(screen.getByText('1 selected')).toBeOnTheScreen();
-    expect(screen.getByRole('checkbox', { name: 'Violet' })).toBeChecked();
-  });
-
-  test('"Select all" moves only the dolls that match the search', async () => {
-    const { user } = await renderApp({
-      items: [...buildItems(), buildItem({ title: 'Violetta' })],
-    });
-    await search('violet');
-    await selectDolls(user, []);
-
-    await pressButton(user, 'Select all');
-    await pressButton(user, 'Move to wishlist');
-
-    expect(await screen.findByText('Moved 2 dolls to your wishlist.')).toBeOnTheScreen();
-    expect(await screen.findByText('0 of 2')).toBeOnTheScreen();
-  });
-
-  test('"Set location" saves the trimmed text', async () => {
-    const items = buildItems();
-    const { user, account } = await renderApp({ items });
-    await selectDolls(user, ['Apple Girl', 'Violet']);
-
-    await pressButton(user, 'Set location');
-    fireEvent.changeText(screen.getByLabelText('Storage location'), ' Hall cabinet ');
-    await pressButton(user, 'Save');
-    await screen.findByText('Updated 2 dolls.');
-
-    const documents = await Promise.all(items.map((item) => readItem(account, item)));
-    const locations = documents.map((document) => document.storageLocation);
-    expect(locations).toEqual(['Hall cabinet', 'Hall cabinet', null]);
-  });
-
-  test('a location over the limit gets an inline error', async () => {
-    const { user } = await renderApp({ items: buildItems() });
-    await selectDolls(user, ['Violet']);
-    await pressButton(user, 'Set location');
-
-    fireEvent.changeText(screen.getByLabelText('Storage location'), 'x'.repeat(101));
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/100 characters/);
-    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
-  });
-
-  test('"Set condition" shows on each selected row', async () => {
-    const { user } = await renderApp({ items: buildItems(), profile: { viewMode: 'list' } });
-    await selectDolls(user, ['Apple Girl', 'Violet']);
-
-    await pressButton(user, 'Set condition');
-    await pressButton(user, 'Mint in box');
-
-    await waitFor(() => expect(screen.getAllByText('Mint in box')).toHaveLength(2));
-  });
-
-  test('Undo brings removed dolls back', async () => {
-    const { user } = await renderApp({ items: buildItems() });
-    await selectDolls(user, ['Apple Girl', 'Violet']);
-    await pressButton(user, 'Remove');
-    await waitForTileCount(1);
-
-    await pressButton(user, 'Undo');
-
-    await waitForTileCount(3);
-  });
-
-  test('removing more than ten dolls is confirmed first', async () => {
-    const { user } = await renderApp({ items: Array.from({ length: 11 }, () => buildItem()) });
-    await selectDolls(user, []);
-    await pressButton(user, 'Select all');
-
-    await pressButton(user, 'Remove');
-    await pressButton(user, 'Remove 11 dolls');
-
-    expect(await screen.findByText('No dolls yet')).toBeOnTheScreen();
-    expect(screen.getByRole('tab', { name: 'Wishlist' })).toBeOnTheScreen();
-  });
-
-  test('a doll that could not be saved is named and stays selected', async () => {
-    const items = buildItems();
-    const { user, account } = await renderApp({ items });
-    await selectDolls(user, ['Apple Girl', 'Violet']);
-    // An old syncedAt keeps this change from reaching the app before its own edit.
-    const changes = { condition: 'poor', syncedAt: new Date(0) };
-    const document = { ...(await readItem(account, items[1])), ...changes };
-    await writeDocuments([[`users/${account.uid}/items/${items[1].dollId}`, document]]);
-
-    await pressButton(user, 'Set condition');
-    await pressButton(user, 'Good');
-
-    expect(await screen.findByText(/Skipped “Violet”/)).toBeOnTheScreen();
-    expect(await screen.findByText('1 selected')).toBeOnTheScreen();
   });
 });
 

@@ -71,7 +71,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
 
   await mountApp();
   const network = {
-    setConnected: (value: boolean) => act(() => device.network.setConnected(value)),
+    setConnected: (value: boolean) => void act(() => device.network.setConnected(value)),
   };
   const fakes = { ...nativeFakes, network };
   return { user: userEvent.setup(), fakes, account, client, device, restartApp };
