@@ -29,9 +29,10 @@ function restrictImports(files, patterns) {
 
 const HERMES_MESSAGE = 'Missing or slow on Hermes.';
 const hermesRules = {
+  'no-restricted-globals': ['error', { name: 'crypto', message: HERMES_MESSAGE }],
   'no-restricted-properties': [
     'error',
-    ...['toSorted', 'formatToParts', 'localeCompare'].map((property) => ({
+    ...['toSorted', 'formatToParts', 'localeCompare', 'throwIfAborted'].map((property) => ({
       property,
       message: HERMES_MESSAGE,
     })),
