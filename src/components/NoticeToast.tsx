@@ -7,6 +7,7 @@ import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../context/ThemeContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useIsSheetOpen } from '../store/sheetStore';
 import { useToastHeight } from '../store/toastStore';
 import { Icon } from './Icon';
@@ -36,6 +37,7 @@ export function NoticeToast() {
 function Toast({ notice, onDismiss }: { notice: Notice; onDismiss: () => void }) {
   const { message, tone, action } = notice;
   const styles = useStyles(createStyles);
+  const isStacked = useHasLargeText() && action !== undefined;
   const insets = useSafeAreaInsets();
   const bottomInset = Math.max(insets.bottom, spacing.md);
   // At the bottom, the toast would cover a sheet's buttons.
@@ -55,11 +57,15 @@ function Toast({ notice, onDismiss }: { notice: Notice; onDismiss: () => void })
         role={tone === 'error' ? 'alert' : 'status'}
         entering={FadeInDown.duration(180)}
         exiting={FadeOut.duration(120)}
-        style={styles.toast}
+        style={[styles.toast, isStacked && styles.stackedToast]}
         onLayout={(event) => useToastHeight.setState(event.nativeEvent.layout.height)}
       >
-        {tone === 'error' && <Icon name="alert-circle-outline" color="background" />}
-        <Text variant="footnote" color="background" style={styles.message}>
+        {tone === 'error' && !isStacked && <Icon name="alert-circle-outline" color="background" />}
+        <Text
+          variant="footnote"
+          color="background"
+          style={[styles.message, isStacked && styles.stackedMessage]}
+        >
           {message}
         </Text>
         {action && (
@@ -106,4 +112,6 @@ const createStyles = ({ colors }: Theme) =>
       boxShadow: getBoxShadow('large'),
     },
     message: { flex: 1, paddingVertical: spacing.xs },
+    stackedToast: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
+    stackedMessage: { minWidth: '100%', paddingRight: spacing.md },
   });

@@ -2,6 +2,7 @@ import { spacing, type ColorName, type Theme } from '@vitrine/theme';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../context/ThemeContext';
 import { Card } from './Card';
+import { useIsNarrow } from './ContentColumn';
 import { Text } from './Text';
 
 export interface Stat {
@@ -13,11 +14,18 @@ export interface Stat {
 /** Figures side by side. A figure is never truncated: a row that is too wide wraps. */
 export function StatRow({ stats }: { stats: readonly Stat[] }) {
   const styles = useStyles(createStyles);
+  // Four figures that need two lines share them evenly.
+  const hasTwoColumns = useIsNarrow() && stats.length === 4;
   return (
     <Card padding="none">
       <View style={styles.row}>
         {stats.map(({ label, value, color }) => (
-          <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.stat}>
+          <View
+            key={label}
+            accessible
+            aria-label={`${label}: ${value}`}
+            style={[styles.stat, hasTwoColumns && styles.halfWidth]}
+          >
             <Text variant="figure" color={color} align="center">
               {value}
             </Text>
@@ -49,4 +57,5 @@ const createStyles = ({ colors }: Theme) =>
       borderLeftWidth: 1,
       borderLeftColor: colors.border,
     },
+    halfWidth: { minWidth: '50%' },
   });

@@ -2,6 +2,7 @@ import type { FilterEditorRow } from '@vitrine/client';
 import { FIELDS_BY_NAME, type FilterDraft } from '@vitrine/domain';
 import { sizes, spacing } from '@vitrine/theme';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { Text } from '../Text';
 import { FilterDateInput } from './FilterDateInput';
 import { FilterTextInput } from './FilterTextInput';
@@ -17,9 +18,10 @@ export function FilterInputs({ row: { draft, error }, onChange }: FilterInputsPr
   const isDate = field.kind === 'date' || field.kind === 'timestamp';
   const Input = isDate ? FilterDateInput : FilterTextInput;
   const isRange = draft.op === 'between';
+  const isStacked = useHasLargeText();
 
   return (
-    <View style={styles.inputs}>
+    <View style={[styles.inputs, isStacked && styles.stackedInputs]}>
       <Input
         kind={field.kind}
         label={isRange ? `${field.label} from` : field.label}
@@ -30,7 +32,7 @@ export function FilterInputs({ row: { draft, error }, onChange }: FilterInputsPr
       />
       {isRange && (
         <>
-          <View aria-hidden style={styles.separator}>
+          <View aria-hidden style={isStacked ? styles.stackedSeparator : styles.separator}>
             <Text variant="footnote" color="textSecondary">
               to
             </Text>
@@ -51,5 +53,7 @@ export function FilterInputs({ row: { draft, error }, onChange }: FilterInputsPr
 
 const styles = StyleSheet.create({
   inputs: { flexDirection: 'row', gap: spacing.sm },
+  stackedInputs: { flexWrap: 'wrap' },
+  stackedSeparator: { width: '100%' },
   separator: { height: sizes.input, justifyContent: 'center' },
 });

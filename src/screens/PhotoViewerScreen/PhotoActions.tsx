@@ -10,11 +10,13 @@ import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 
 export function PhotoActions({ item, imageKey }: { item: Item; imageKey: string }) {
   const { removePhoto, setCoverPhoto } = usePersonalPhotos(item);
   const { canEditItems } = useConnection();
   const [isRemovalOpen, setIsRemovalOpen] = useState(false);
+  const hasLargeText = useHasLargeText();
   const isPersonal = item.photoKeys.includes(imageKey);
 
   const coverChange = useMutation({ mutationFn: setCoverPhoto });
@@ -29,35 +31,37 @@ export function PhotoActions({ item, imageKey }: { item: Item; imageKey: string 
   return (
     <>
       <ActionBar>
-        <View style={styles.caption}>
-          <Text variant="bodyStrong">{isPersonal ? 'My photo' : 'Catalog photo'}</Text>
-          <Text variant="footnote" color="textSecondary">
-            {isPersonal ? 'Only you see it' : 'Everyone sees it'}
-          </Text>
+        <View style={styles.row}>
+          <View style={[styles.caption, hasLargeText && styles.fullWidthCaption]}>
+            <Text variant="bodyStrong">{isPersonal ? 'My photo' : 'Catalog photo'}</Text>
+            <Text variant="footnote" color="textSecondary">
+              {isPersonal ? 'Only you see it' : 'Everyone sees it'}
+            </Text>
+          </View>
+          {imageKey === getCoverImageKey(item) ? (
+            <Badge label="Cover" tone="primary" icon="star" style={styles.coverBadge} />
+          ) : (
+            <Button
+              label="Use as cover"
+              icon="star-outline"
+              size="small"
+              variant="secondary"
+              disabled={!canEdit}
+              isLoading={coverChange.isPending}
+              onPress={() => coverChange.mutate(isPersonal ? imageKey : null)}
+            />
+          )}
+          {isPersonal && (
+            <IconButton
+              icon="trash-outline"
+              label="Remove photo"
+              variant="muted"
+              color="danger"
+              disabled={!canEdit}
+              onPress={() => setIsRemovalOpen(true)}
+            />
+          )}
         </View>
-        {imageKey === getCoverImageKey(item) ? (
-          <Badge label="Cover" tone="primary" icon="star" style={styles.coverBadge} />
-        ) : (
-          <Button
-            label="Use as cover"
-            icon="star-outline"
-            size="small"
-            variant="secondary"
-            disabled={!canEdit}
-            isLoading={coverChange.isPending}
-            onPress={() => coverChange.mutate(isPersonal ? imageKey : null)}
-          />
-        )}
-        {isPersonal && (
-          <IconButton
-            icon="trash-outline"
-            label="Remove photo"
-            variant="muted"
-            color="danger"
-            disabled={!canEdit}
-            onPress={() => setIsRemovalOpen(true)}
-          />
-        )}
       </ActionBar>
       <ConfirmSheet
         isOpen={isRemovalOpen}
@@ -73,6 +77,14 @@ export function PhotoActions({ item, imageKey }: { item: Item; imageKey: string 
 }
 
 const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm + spacing.xxs,
+  },
   caption: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  fullWidthCaption: { minWidth: '100%' },
   coverBadge: { alignSelf: 'center', marginRight: spacing.xs },
 });
