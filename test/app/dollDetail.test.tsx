@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { Image } from 'expo-image';
 import { readDocument, seedItems } from '../helpers/accounts';
@@ -47,6 +47,21 @@ describe('slow images', () => {
     const { urlFor } = device.clientOptions.mediaStore;
     expect(listRequestedUris()).toContain(urlFor(imageKey, 'thumbnail'));
     expect(listRequestedUris()).not.toContain(urlFor(imageKey, 'original'));
+  });
+
+  test('a photo that failed offline is requested again after reconnecting', async () => {
+    const imageKey = createTestId();
+    const { fakes, device } = await renderApp({ items: [buildItem({ imageKey })] });
+    await screen.findByText('Apple Girl');
+    fakes.network.setConnected(false);
+    await screen.findByText("You're offline");
+    fireEvent(screen.UNSAFE_getByType(Image), 'error');
+    expect(listRequestedUris()).toEqual([]);
+
+    fakes.network.setConnected(true);
+
+    const thumbnailUrl = device.clientOptions.mediaStore.urlFor(imageKey, 'thumbnail');
+    await waitFor(() => expect(listRequestedUris()).toEqual([thumbnailUrl]));
   });
 
   test('Doll Detail shows the thumbnail until the original has loaded', async () => {

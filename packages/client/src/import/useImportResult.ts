@@ -32,6 +32,7 @@ function getMainAction(run: ImportRun, status: ImportRunStatus): ImportResult['m
     case 'imported':
       return { label: 'See my dolls', perform: null };
     case 'undoing':
+      return { label: 'Undoing…', perform: run.undoImport };
     case 'undoInterrupted':
       return { label: 'Finish undo', perform: run.undoImport };
     case 'undone':
