@@ -78,6 +78,11 @@ test.each([
   ['Windows-1252 text', () => Buffer.from(CLEAN_CSV, 'latin1'), 'save it as “CSV UTF-8”'],
   ['UTF-16 text', () => Buffer.from(`\uFEFF${CLEAN_CSV}`, 'utf16le'), 'CSV UTF-8'],
   ['UTF-16 text without a mark', () => Buffer.from('Name,Brand\nA,B', 'utf16le'), 'CSV UTF-8'],
+  [
+    'text that ends inside a character',
+    () => Buffer.from(`${CLEAN_CSV}é`).subarray(0, -1),
+    'CSV UTF-8',
+  ],
   ['an empty file', () => '', 'no dolls'],
   ['a header alone', () => HEADER, 'no dolls'],
   ['an unclosed quote', () => `${CLEAN_CSV}"Zebra,Zorenka`, 'Row 4 has a cell'],

@@ -1,4 +1,6 @@
+import { range } from 'es-toolkit';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '../../limits';
+import { forEachInSlices } from '../../timeSlicing';
 import { createImportTable, hasTitleColumn, type ImportTable } from '../mapping/importTable';
 import { FILE_MESSAGES, RefusedFileError } from './fileErrors';
 import { readDelimitedText } from './readDelimitedText';
@@ -7,6 +9,7 @@ import type { Sheet } from './sheet';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
+const DECODING_CHUNK_BYTES = 64 * 1024;
 
 export interface ImportFile {
   name: string;
@@ -25,6 +28,17 @@ export type ReadSpreadsheetResult =
 
 function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
   return signature.every((byte, index) => bytes[index] === byte);
+}
+
+/** Decodes in time slices, because a phone's `TextDecoder` is written in JavaScript. */
+async function decodeUtf8(bytes: Uint8Array): Promise<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  let text = '';
+  await forEachInSlices(range(0, bytes.length, DECODING_CHUNK_BYTES), (startIndex) => {
+    const chunk = bytes.subarray(startIndex, startIndex + DECODING_CHUNK_BYTES);
+    text += decoder.decode(chunk, { stream: true });
+  });
+  return text + decoder.decode();
 }
 
 /** Runs `read`, and refuses the file with `message` if it fails for any other reason. */
@@ -46,9 +60,7 @@ async function readSheets(file: ImportFile): Promise<Sheet[]> {
   if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) {
     throw new RefusedFileError(FILE_MESSAGES.legacyWorkbook);
   }
-  const text = await refuseOnError(FILE_MESSAGES.notUtf8, () =>
-    new TextDecoder('utf-8', { fatal: true }).decode(bytes),
-  );
+  const text = await refuseOnError(FILE_MESSAGES.notUtf8, () => decodeUtf8(bytes));
   // UTF-16 without a byte order mark is valid UTF-8 in which every other character is NUL.
   if (text.slice(0, 2).includes('\0')) throw new RefusedFileError(FILE_MESSAGES.notUtf8);
   return [await readDelimitedText(file.name, text)];
