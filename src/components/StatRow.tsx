@@ -57,5 +57,5 @@ const createStyles = ({ colors }: Theme) =>
       borderLeftWidth: 1,
       borderLeftColor: colors.border,
     },
-    halfWidth: { minWidth: '50%' },
+    halfWidth: { flexBasis: '50%' },
   });
