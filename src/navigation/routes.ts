@@ -1,9 +1,4 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import {
-  useNavigation,
-  type CompositeScreenProps,
-  type NavigatorScreenParams,
-} from '@react-navigation/native';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
@@ -34,11 +29,6 @@ export type RootStackParamList = {
 export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,
   RouteName
->;
-
-export type TabScreenProps<RouteName extends keyof TabParamList> = CompositeScreenProps<
-  BottomTabScreenProps<TabParamList, RouteName>,
-  NativeStackScreenProps<RootStackParamList>
 >;
 
 /** Returns the navigation of the enclosing screen. Stack actions bubble up from a tab. */

@@ -5,7 +5,6 @@ export {
   seedCatalogDolls,
   seedEntitlements,
   seedItems,
-  seedProfile,
   writeDocuments,
 } from '../../dev/seed/seedDocuments';
 export type { TestAccount } from '../../dev/seed/testAccount';

@@ -84,7 +84,6 @@ export function createTestDevice({ address, ...overrides }: TestDeviceOptions = 
 
   return { clientOptions, stores, network, appState, startClient };
 }
-export type TestDevice = ReturnType<typeof createTestDevice>;
 
 /** Signs `account` in on a new device, and resolves once its first sync is complete. */
 export async function createTestClient(account: TestAccount, options?: TestDeviceOptions) {

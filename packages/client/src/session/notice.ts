@@ -7,8 +7,6 @@ export interface Notice {
   action?: { label: string; onPress: () => void };
 }
 
-export type NoticeCenter = ReturnType<typeof createNoticeCenter>;
-
 export function createNoticeCenter() {
   const noticeStore = createStore<{ notice: Notice | null }>(() => ({ notice: null }));
   return {

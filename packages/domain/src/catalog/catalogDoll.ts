@@ -40,7 +40,6 @@ export function createCatalogInputSchema(currentYear: number) {
 
 /** The copy of a catalog doll that each item holds. */
 export const catalogCopySchema = catalogFieldsSchema.extend({ version: z.int().min(1) });
-export type CatalogCopy = z.infer<typeof catalogCopySchema>;
 
 export const catalogDollSchema = catalogCopySchema.extend({ id: randomIdSchema });
 export type CatalogDoll = z.infer<typeof catalogDollSchema>;

@@ -3,7 +3,7 @@ export * from './importCallables';
 export * from './importedDoll';
 export * from './importWording';
 export * from './mapping/importSettings';
-export { createImportTable, type ImportColumn, type ImportTable } from './mapping/importTable';
+export { createImportTable, type ImportTable } from './mapping/importTable';
 export * from './mapping/importTargets';
 export * from './plan/accountIndex';
 export * from './plan/describeImportPlan';
