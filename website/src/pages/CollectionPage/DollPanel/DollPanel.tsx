@@ -1,7 +1,7 @@
 import { useItem } from '@vitrine/client';
 import { getCatalogDoll } from '@vitrine/domain';
 import { close, searchOutline } from 'ionicons/icons';
-import { useEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { IconButton } from '../../../components/Button';
 import { CatalogEditDialog } from '../../../components/editing/CatalogEditDialog';
 import { HistoryDialog } from '../../../components/editing/HistoryDialog';
@@ -15,6 +15,13 @@ import styles from './DollPanel.module.css';
 import { MyPhotos } from './MyPhotos';
 import { ShareButton } from './ShareButton';
 
+function restoreListFocus(dollId: string): void {
+  // The focus falls to the body when it was inside the removed panel.
+  if (document.activeElement !== document.body) return;
+  const nextElement = findDollLink(dollId) ?? document.getElementById('content');
+  nextElement?.focus({ preventScroll: true });
+}
+
 export function DollPanel({ dollId, onClose }: { dollId: string; onClose: () => void }) {
   const item = useItem(dollId);
   const isListed = item?.removedAt === null;
@@ -22,14 +29,11 @@ export function DollPanel({ dollId, onClose }: { dollId: string; onClose: () => 
   const closeDialog = () => setDialogName(null);
   const panelRef = useRef<HTMLElement>(null);
 
-  useEffect(() => {
+  // A passive effect's cleanup can run after the next key press. The microtask runs before it, and
+  // after the panel has left the DOM.
+  useLayoutEffect(() => {
     panelRef.current?.focus();
-    return () => {
-      // The focus falls to the body when it was inside the removed panel.
-      if (document.activeElement !== document.body) return;
-      const nextElement = findDollLink(dollId) ?? document.getElementById('content');
-      nextElement?.focus({ preventScroll: true });
-    };
+    return () => queueMicrotask(() => restoreListFocus(dollId));
   }, [dollId]);
 
   return (
