@@ -39,6 +39,10 @@ afterEach(async () => {
 });
 afterAll(() => proxy.close());
 
+// Firebase Auth leaves its 30 s timeout running after a failed request, which delays Jest's exit.
+const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
+afterAll(() => setTimeoutSpy.mock.results.forEach(({ value }) => clearTimeout(value)));
+
 describe.each(['reset', 'stalled'])('on a %s connection', (mode) => {
   test('an edit without the Offline pack fails as offline', async () => {
     const { raiseQuantity } = await signInThroughProxy();
