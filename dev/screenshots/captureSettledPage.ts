@@ -13,8 +13,18 @@ function waitForImages(page: Page): Promise<unknown> {
   return Promise.allSettled([page.waitForFunction(condition, null, { timeout: IMAGE_TIMEOUT_MS })]);
 }
 
+/** To reach a control, Playwright also scrolls clipped containers, which no user can scroll. */
+function resetClippedContainers(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    for (const element of document.querySelectorAll('div')) {
+      if (getComputedStyle(element).overflowY === 'hidden') element.scrollTop = 0;
+    }
+  });
+}
+
 /** Writes a screenshot once images have loaded and two consecutive frames are equal. */
 export async function captureSettledPage(page: Page, outputPath: string): Promise<void> {
+  await resetClippedContainers(page);
   await waitForImages(page);
   let frame = await page.screenshot();
   for (let frameCount = 1; frameCount < MAX_FRAME_COUNT; frameCount += 1) {
