@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { seedItems } from '../helpers/accounts';
 import { fillInput, readItem, renderDollDetail, waitForDollDetail } from '../helpers/dollScreens';
 import { pressButton } from '../helpers/renderApp';
+import { waitUntilListening } from '../helpers/testClient';
 import { waitUntil } from '../helpers/waitUntil';
 
 async function renderPersonalDetails(itemOverrides = {}, appOptions = {}) {
@@ -19,6 +20,7 @@ async function saveAndReturn(user, buttonName = 'Save') {
 async function changeElsewhere({ account, item, client }, changes) {
   const getSyncedAt = () =>
     client.getSession().itemStore.getState().itemsById.get(item.dollId).syncedAt;
+  await waitUntilListening(client);
   const previousSyncedAt = getSyncedAt();
   await seedItems(account.uid, [{ ...item, ...changes }]);
   await waitFor(() => expect(getSyncedAt()).toBeGreaterThan(previousSyncedAt));

@@ -2,7 +2,7 @@ import { createItemEdit, saveDollResponseSchema } from '@vitrine/domain';
 import { createTestAccount, readDocument } from '../helpers/accounts';
 import { buildCatalogFields, buildItem, createTestId } from '../helpers/builders';
 import { startFaultProxy } from '../helpers/faultProxy';
-import { createTestClient, disposeTestClients } from '../helpers/testClient';
+import { createTestClient, disposeTestClients, waitUntilListening } from '../helpers/testClient';
 import { waitUntil } from '../helpers/waitUntil';
 
 const REQUEST_TIMEOUT_MS = 4000;
@@ -65,13 +65,13 @@ describe.each(['reset', 'stalled'])('on a %s connection', (mode) => {
   });
 
   test('live changes resume by themselves when the connection returns', async () => {
-    const { account, session, item } = await signInThroughProxy();
+    const { account, client, session, item } = await signInThroughProxy();
     const otherDevice = await createTestClient(account);
     proxy.setMode(mode);
     session.restartSync();
     await waitForStatus(session, 'offline');
     proxy.setMode('open');
-    await waitForStatus(session, 'online');
+    await waitUntilListening(client);
 
     await otherDevice.session.editItems([createItemEdit(item, { quantity: 5 })]);
 

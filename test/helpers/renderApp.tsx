@@ -4,8 +4,12 @@ import type { TabParamList } from '../../src/navigation/routes';
 import { createTestAccount, type TestAccount, type TestAccountOptions } from './accounts';
 import { createFakeBilling } from './fakes/fakeBilling';
 import { createFakeDevice } from './fakes/fakeDevice';
-import { createTestDevice, disposeTestClients, type TestDeviceOptions } from './testClient';
-import { waitUntil } from './waitUntil';
+import {
+  createTestDevice,
+  disposeTestClients,
+  waitUntilListening,
+  type TestDeviceOptions,
+} from './testClient';
 
 export type User = ReturnType<typeof userEvent.setup>;
 
@@ -45,7 +49,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
   let client = device.startClient();
   if (isSignedIn) {
     await client.signInWithGoogleIdToken(account.googleIdToken);
-    await waitUntil(() => client.getSession()?.syncStore.getState().status === 'online');
+    await waitUntilListening(client);
   }
   if (!isConnected) {
     await client.dispose();

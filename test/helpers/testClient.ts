@@ -85,6 +85,11 @@ export function createTestDevice({ address, ...overrides }: TestDeviceOptions = 
   return { clientOptions, stores, network, appState, startClient };
 }
 
+/** The emulator never reports a write that commits while a listener is being registered. */
+export async function waitUntilListening(client: Client): Promise<void> {
+  await waitUntil(() => client.getSession()?.syncStore.getState().isListening === true);
+}
+
 /** Signs `account` in on a new device, and resolves once its first sync is complete. */
 export async function createTestClient(account: TestAccount, options?: TestDeviceOptions) {
   const device = createTestDevice(options);
@@ -92,6 +97,6 @@ export async function createTestClient(account: TestAccount, options?: TestDevic
   await client.signInWithGoogleIdToken(account.googleIdToken);
   const session = client.getSession();
   if (session === null) throw new Error(`Signing in ${account.email} opened no session.`);
-  await waitUntil(() => session.syncStore.getState().status === 'online');
+  await waitUntilListening(client);
   return { client, session, device };
 }

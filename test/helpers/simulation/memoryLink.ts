@@ -82,9 +82,13 @@ export function createMemoryLink(server: MemoryServer) {
       });
     },
 
-    listenForChanges(cursor, { onItems, onInterrupt }) {
-      if (link.mode === 'reset' || link.mode === 'stalled') setTimeout(onInterrupt);
-      else onItems(server.listItemsAfter(cursor));
+    listenForChanges(cursor, { onItems, onConnect, onInterrupt }) {
+      if (link.mode === 'reset' || link.mode === 'stalled') {
+        setTimeout(onInterrupt);
+      } else {
+        onItems(server.listItemsAfter(cursor));
+        onConnect();
+      }
       const stopWrites = server.subscribeToWrites((item) => {
         if (item.syncedAt > cursor) onItems([item]);
       });

@@ -7,8 +7,8 @@ import { useConnection, usePendingEditCount } from '../hooks/syncHooks';
 const REFRESH_INTERVAL_MS = 30_000;
 
 export function useIsSynced(): boolean {
-  const isOnline = useStore(useSession().syncStore, (state) => state.status === 'online');
-  return usePendingEditCount() === 0 && isOnline;
+  const isListening = useStore(useSession().syncStore, (state) => state.isListening);
+  return usePendingEditCount() === 0 && isListening;
 }
 
 /** Returns text such as "Synced just now" or "Last synced 2 hours ago". */
@@ -21,6 +21,6 @@ export function useSyncLabel(): string {
     return () => clearInterval(timer);
   }, []);
 
-  // While online the listeners keep the data current, however old the last load is.
+  // The listeners keep the data current, however old the last load is.
   return isSynced ? 'Synced just now' : formatLastSynced(lastSyncedAt, now);
 }

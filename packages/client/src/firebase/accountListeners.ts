@@ -30,7 +30,7 @@ export function listenToAccount(
   firestore: Firestore,
   userId: string,
   cursor: number,
-  { onProfile, onProducts, onItems, onInterrupt }: RemoteListeners,
+  { onProfile, onProducts, onItems, onConnect, onInterrupt }: RemoteListeners,
 ): Unsubscribe {
   const profile = doc(firestore, 'users', userId);
   const changedItems = query(
@@ -62,9 +62,12 @@ export function listenToAccount(
       error: onInterrupt,
       next(snapshot) {
         onItems(snapshot.docChanges().map((change) => parseItemDocument(change.doc.data())));
-        const hasLostConnection = hasServerSnapshot && snapshot.metadata.fromCache;
-        hasServerSnapshot ||= !snapshot.metadata.fromCache;
-        if (hasLostConnection || snapshot.size === MAX_LISTENED_ITEM_COUNT) onInterrupt();
+        const { fromCache } = snapshot.metadata;
+        const hasLostConnection = hasServerSnapshot && fromCache;
+        if (hasLostConnection || snapshot.size === MAX_LISTENED_ITEM_COUNT) return onInterrupt();
+        if (hasServerSnapshot || fromCache) return;
+        hasServerSnapshot = true;
+        onConnect();
       },
     }),
   ];

@@ -124,3 +124,13 @@ test('a change to one item keeps the identity of the other items', async () => {
 
   expect(device.getItem('b')).toBe(unchangedItem);
 });
+
+test('a device whose listeners never connect is online but not listening', async () => {
+  const device = createSimulatedDevice(createServer());
+  jest.spyOn(device.link.remote, 'listenForChanges').mockReturnValue(() => {});
+
+  await device.startApp();
+  await advanceUntilSettled();
+
+  expect(device.sync.syncStore.getState()).toMatchObject({ status: 'online', isListening: false });
+});

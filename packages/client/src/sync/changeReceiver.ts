@@ -61,12 +61,13 @@ export function createChangeReceiver({ remote, sendRequest, cache, settings }: D
     },
 
     /** Applies live changes. Resolves when the listeners are interrupted or `signal` aborts. */
-    listenForChanges(signal: AbortSignal): Promise<void> {
+    listenForChanges(signal: AbortSignal, onConnect: () => void): Promise<void> {
       return new Promise((resolve) => {
         const unsubscribe = remote.listenForChanges(cache.getCursor(), {
           onProfile: settings.setServerProfile,
           onProducts: settings.setProducts,
           onItems: cache.mergeReadItems,
+          onConnect,
           onInterrupt: stopListening,
         });
         signal.addEventListener('abort', stopListening);

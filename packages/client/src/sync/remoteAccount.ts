@@ -25,6 +25,8 @@ export interface RemoteListeners {
   onProducts(products: Product[]): void;
   /** Receives the items that changed since the previous call. */
   onItems(items: Item[]): void;
+  /** The listeners have their first result from the server. */
+  onConnect(): void;
   /** The listeners lost their connection, or more items changed than they are meant to carry. */
   onInterrupt(): void;
 }

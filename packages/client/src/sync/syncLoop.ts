@@ -8,6 +8,8 @@ export interface SyncState {
   status: 'connecting' | 'online' | 'offline' | 'refused';
   /** Whether the collection has been brought up to date since the session opened. */
   hasSynced: boolean;
+  /** Whether changes arrive live. A network can allow requests and still block the listeners. */
+  isListening: boolean;
 }
 
 interface Dependencies {
@@ -18,7 +20,11 @@ interface Dependencies {
 
 /** Repeats "load the changes, then listen" until stopped, with backoff after a failure. */
 export function createSyncLoop({ receiver, onOnline }: Dependencies) {
-  const store = createStore<SyncState>(() => ({ status: 'connecting', hasSynced: false }));
+  const store = createStore<SyncState>(() => ({
+    status: 'connecting',
+    hasSynced: false,
+    isListening: false,
+  }));
   let controller = new AbortController();
 
   async function runLoop(signal: AbortSignal): Promise<void> {
@@ -28,7 +34,9 @@ export function createSyncLoop({ receiver, onOnline }: Dependencies) {
         await receiver.loadChanges(signal);
         if (signal.aborted) return;
         failureCount = 0;
-        const listening = receiver.listenForChanges(signal);
+        const listening = receiver
+          .listenForChanges(signal, () => store.setState({ isListening: true }))
+          .then(() => store.setState({ isListening: false }));
         store.setState({ status: 'online', hasSynced: true });
         onOnline();
         // A burst interrupts the listeners at once; the cursor passes it only after the margin.
